@@ -1,0 +1,27 @@
+// A zone far from both UTC and city time exposes dates that shift.
+process.env.TZ ??= 'America/Los_Angeles';
+
+const UNTRANSPILED_PACKAGES = [
+  '@?react-native[^/]*',
+  '@react-navigation',
+  '@reduxjs',
+  '@shopify/flash-list',
+  'immer',
+  'kdbush',
+  'react-redux',
+  'standard-navigation',
+  'supercluster',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/__tests__', '<rootDir>/src', '<rootDir>/dev'],
+  testMatch: ['**/*.test.{ts,tsx}'],
+  testTimeout: 60_000,
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [
+    `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
+  ],
+};
