@@ -99,7 +99,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['{src,dev,benchmarks}/**/*.{ts,tsx}'],
+    files: ['{src,dev,benchmarks,scripts}/**/*.{ts,tsx}'],
     rules: {
       '@typescript-eslint/explicit-function-return-type': [
         'error',
@@ -129,5 +129,9 @@ export default defineConfig(
   {
     files: ['src/adapters/**'],
     rules: { 'no-restricted-imports': ['error', { paths: BARREL_MODULES }] },
+  },
+  {
+    files: ['src/adapters/consoleLogger.ts', 'scripts/**'],
+    rules: { 'no-console': 'off' },
   },
 );

@@ -1,0 +1,83 @@
+import notifee, {
+  AlarmType,
+  AndroidStyle,
+  TriggerType,
+  type Notification,
+} from '@notifee/react-native';
+import { Platform } from 'react-native';
+
+import type { LocalNotification, Scheduler } from '../ports/notifications';
+import type { Logger } from '../ports/system';
+import { observeNotificationPresses } from './notificationPresses';
+
+const ANDROID_ICON = { smallIcon: 'ic_notification', color: '#BE2F66' };
+
+/** On Android, notifee renders the title and the body as HTML. */
+function escapeHtml(text: string): string {
+  return text
+    .replaceAll('&', '&amp;')
+    .replaceAll('<', '&lt;')
+    .replaceAll('\n', '<br>');
+}
+
+function toNativeNotification(notification: LocalNotification): Notification {
+  const { id, title, body, channel, data } = notification;
+  if (Platform.OS !== 'android') {
+    return { id, title, body, data, ios: { sound: 'default' } };
+  }
+
+  const bodyHtml = escapeHtml(body);
+  return {
+    id,
+    title: escapeHtml(title),
+    body: bodyHtml,
+    data,
+    android: {
+      ...ANDROID_ICON,
+      channelId: channel.id,
+      // Without a press action, a tap does not open the app.
+      pressAction: { id: 'default' },
+      // notifee rejects this style with empty text.
+      ...(body && { style: { type: AndroidStyle.BIGTEXT, text: bodyHtml } }),
+    },
+  };
+}
+
+/** Call once, while the bundle loads: it registers the background event handler. */
+export function createScheduler(logger: Logger): Scheduler {
+  const presses = observeNotificationPresses(logger);
+
+  async function prepareNotification(
+    notification: LocalNotification,
+  ): Promise<Notification> {
+    // Renames an existing channel after a language change; a no-op on iOS.
+    await notifee.createChannel({ ...notification.channel, sound: 'default' });
+    presses.resetPress(notification.id);
+    return toNativeNotification(notification);
+  }
+
+  return {
+    async scheduleNotification(notification) {
+      await notifee.createTriggerNotification(
+        await prepareNotification(notification),
+        {
+          type: TriggerType.TIMESTAMP,
+          timestamp: notification.fireAt,
+          // Inexact, so it needs no SCHEDULE_EXACT_ALARM permission.
+          alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+        },
+      );
+    },
+
+    async showNotification(notification) {
+      await notifee.displayNotification(
+        await prepareNotification(notification),
+      );
+    },
+
+    cancelNotification: id => notifee.cancelTriggerNotification(id),
+    getPendingIds: () => notifee.getTriggerNotificationIds(),
+    clearNotifications: () => notifee.cancelAllNotifications(),
+    onPress: presses.onPress,
+  };
+}
