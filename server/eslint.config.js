@@ -13,7 +13,7 @@ export default defineConfig(
     rules: { curly: 'error', eqeqeq: 'error', 'no-console': 'error' },
   },
   {
-    files: ['src/**/*.ts'],
+    files: ['**/*.ts'],
     languageOptions: { parserOptions: { projectService: true } },
     rules: {
       '@typescript-eslint/explicit-function-return-type': [

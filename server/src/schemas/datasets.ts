@@ -33,3 +33,7 @@ export type FeedItem<D extends Dataset = Dataset> = z.infer<
 >;
 
 export const DATASETS = Object.keys(ITEM_SCHEMAS) as Dataset[];
+
+export function isDataset(name: string): name is Dataset {
+  return Object.hasOwn(ITEM_SCHEMAS, name);
+}

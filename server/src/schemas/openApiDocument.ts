@@ -6,6 +6,7 @@ import {
 import { z } from 'zod';
 
 import { DATASETS, ITEM_SCHEMAS, type Dataset } from './datasets.js';
+import { healthSchema } from './health.js';
 import { problemSchema } from './problem.js';
 import { routeRequestSchema, routeSchema } from './route.js';
 
@@ -59,8 +60,31 @@ const ROUTES_OPERATION: RouteConfig = {
   },
 };
 
+const HEALTH_OPERATION: RouteConfig = {
+  method: 'get',
+  path: '/health',
+  summary: 'Get the status of this instance',
+  responses: {
+    200: describeJson('The instance serves the feed.', healthSchema),
+  },
+};
+
+const OPENAPI_OPERATION: RouteConfig = {
+  method: 'get',
+  path: '/openapi.json',
+  summary: 'Get this API description',
+  responses: {
+    200: describeJson('An OpenAPI 3.1 document.', z.looseObject({})),
+  },
+};
+
 export function buildOpenApiDocument(): object {
-  const operations = [...DATASETS.map(describeFeedOperation), ROUTES_OPERATION];
+  const operations = [
+    ...DATASETS.map(describeFeedOperation),
+    ROUTES_OPERATION,
+    HEALTH_OPERATION,
+    OPENAPI_OPERATION,
+  ];
   const generator = new OpenApiGeneratorV31(
     operations.map(route => ({ type: 'route', route })),
   );

@@ -1,0 +1,63 @@
+import pg from 'pg';
+
+import { loadConfig, type Config } from '../src/config.js';
+import { withDatabase } from '../src/repositories/database.js';
+
+const DEFAULT_DATABASE_URL =
+  'postgres://postgres:postgres@localhost:5432/enaga_dev';
+const UNKNOWN_DATABASE_CODE = '3D000';
+
+/** Loads the configuration, with the default login if DATABASE_URL is unset. */
+export function loadDevelopmentConfig(): Config {
+  return loadConfig({
+    ...process.env,
+    DATABASE_URL: process.env.DATABASE_URL || DEFAULT_DATABASE_URL,
+  });
+}
+
+export function replaceDatabaseName(databaseUrl: string, name: string): string {
+  const url = new URL(databaseUrl);
+  url.pathname = name;
+  return url.href;
+}
+
+function getQuotedDatabaseName(databaseUrl: string): string {
+  const name = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+  return pg.escapeIdentifier(name);
+}
+
+/** Runs `statement` in the `postgres` database of the same server. */
+export async function runMaintenanceStatement(
+  databaseUrl: string,
+  statement: string,
+): Promise<void> {
+  await withDatabase(replaceDatabaseName(databaseUrl, 'postgres'), pool =>
+    pool.query(statement),
+  );
+}
+
+export async function createDatabaseIfMissing(
+  databaseUrl: string,
+): Promise<void> {
+  try {
+    await withDatabase(databaseUrl, () => Promise.resolve());
+  } catch (error) {
+    const cause = error instanceof Error ? error.cause : undefined;
+    const isMissing =
+      cause instanceof pg.DatabaseError && cause.code === UNKNOWN_DATABASE_CODE;
+    if (!isMissing) {
+      throw error;
+    }
+    await runMaintenanceStatement(
+      databaseUrl,
+      `CREATE DATABASE ${getQuotedDatabaseName(databaseUrl)} TEMPLATE template0 ENCODING 'UTF8'`,
+    );
+  }
+}
+
+export async function dropDatabase(databaseUrl: string): Promise<void> {
+  await runMaintenanceStatement(
+    databaseUrl,
+    `DROP DATABASE IF EXISTS ${getQuotedDatabaseName(databaseUrl)} WITH (FORCE)`,
+  );
+}

@@ -1,0 +1,7 @@
+import { runCommand } from '../src/cli/command.js';
+import { loadDevelopmentConfig } from './developmentDatabase.js';
+
+await runCommand(async () => {
+  process.env.DATABASE_URL = loadDevelopmentConfig().databaseUrl;
+  await import('../src/main.js');
+});

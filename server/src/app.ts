@@ -1,0 +1,46 @@
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import type { Logger } from 'pino';
+
+import type { Config } from './config.js';
+import {
+  createErrorHandler,
+  handleUnknownRoute,
+} from './middleware/problemDetails.js';
+import { createRequestLogger } from './middleware/requestLogger.js';
+import { createFeedHandler } from './routes/feed.js';
+import { createHealthHandler } from './routes/health.js';
+import { buildOpenApiDocument } from './schemas/openApiDocument.js';
+import type { FeedCache } from './services/feed/feedCache.js';
+
+interface AppDependencies {
+  config: Config;
+  logger: Logger;
+  feedCache: FeedCache;
+}
+
+export function createApp({
+  config,
+  logger,
+  feedCache,
+}: AppDependencies): Express {
+  const openApiDocument = buildOpenApiDocument();
+  const app = express();
+  app.disable('x-powered-by');
+  app.set('trust proxy', config.trustProxy);
+
+  if (logger.isLevelEnabled('debug')) {
+    app.use(createRequestLogger(logger));
+  }
+  app.use(helmet());
+
+  app.get('/feed/:dataset', createFeedHandler(feedCache));
+  app.get('/health', createHealthHandler(feedCache));
+  app.get('/openapi.json', (_request, response) => {
+    response.json(openApiDocument);
+  });
+
+  app.use(handleUnknownRoute);
+  app.use(createErrorHandler(logger));
+  return app;
+}

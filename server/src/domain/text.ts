@@ -1,0 +1,10 @@
+/** Folds character width, letter case, and the variants of dash and tilde. */
+export function normalizeText(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/[‐-―−]/g, '-')
+    .replace(/〜/g, '~')
+    .trim()
+    .toLowerCase();
+}
