@@ -3,11 +3,13 @@ import notifee, {
   AndroidStyle,
   TriggerType,
   type Notification,
+  type TimestampTrigger,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
 
 import type { LocalNotification, Scheduler } from '../ports/notifications';
 import type { Logger } from '../ports/system';
+import type { Timestamp } from '../types/common';
 import { observeNotificationPresses } from './notificationPresses';
 
 const ANDROID_ICON = { smallIcon: 'ic_notification', color: '#BE2F66' };
@@ -43,9 +45,38 @@ function toNativeNotification(notification: LocalNotification): Notification {
   };
 }
 
+function createTrigger(timestamp: Timestamp): TimestampTrigger {
+  return {
+    type: TriggerType.TIMESTAMP,
+    timestamp,
+    // Inexact, so it needs no SCHEDULE_EXACT_ALARM permission.
+    alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+  };
+}
+
+/**
+ * Android drops alarms on a force stop, and some phones on a reboot, while
+ * notifee still lists them as pending. Setting an alarm again replaces it.
+ */
+async function restoreAlarms(): Promise<void> {
+  const pendingNotifications = await notifee.getTriggerNotifications();
+  for (const { notification, trigger } of pendingNotifications) {
+    if (
+      trigger.type === TriggerType.TIMESTAMP &&
+      trigger.timestamp > Date.now()
+    ) {
+      await notifee.createTriggerNotification(
+        notification,
+        createTrigger(trigger.timestamp),
+      );
+    }
+  }
+}
+
 /** Call once, while the bundle loads: it registers the background event handler. */
 export function createScheduler(logger: Logger): Scheduler {
   const presses = observeNotificationPresses(logger);
+  let alarmRestoration: Promise<void> | undefined;
 
   async function prepareNotification(
     notification: LocalNotification,
@@ -60,12 +91,7 @@ export function createScheduler(logger: Logger): Scheduler {
     async scheduleNotification(notification) {
       await notifee.createTriggerNotification(
         await prepareNotification(notification),
-        {
-          type: TriggerType.TIMESTAMP,
-          timestamp: notification.fireAt,
-          // Inexact, so it needs no SCHEDULE_EXACT_ALARM permission.
-          alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
-        },
+        createTrigger(notification.fireAt),
       );
     },
 
@@ -75,8 +101,17 @@ export function createScheduler(logger: Logger): Scheduler {
       );
     },
 
+    async getPendingIds() {
+      if (Platform.OS === 'android') {
+        alarmRestoration ??= restoreAlarms().catch(error =>
+          logger.logError('restoreAlarms failed', error),
+        );
+        await alarmRestoration;
+      }
+      return notifee.getTriggerNotificationIds();
+    },
+
     cancelNotification: id => notifee.cancelTriggerNotification(id),
-    getPendingIds: () => notifee.getTriggerNotificationIds(),
     clearNotifications: () => notifee.cancelAllNotifications(),
     onPress: presses.onPress,
   };
