@@ -10,19 +10,23 @@ import {
 import { createRequestLogger } from './middleware/requestLogger.js';
 import { createFeedHandler } from './routes/feed.js';
 import { createHealthHandler } from './routes/health.js';
+import { createRoutesHandlers } from './routes/routes.js';
 import { buildOpenApiDocument } from './schemas/openApiDocument.js';
 import type { FeedCache } from './services/feed/feedCache.js';
+import type { RoutePlanner } from './services/routing/routePlanner.js';
 
 interface AppDependencies {
   config: Config;
   logger: Logger;
   feedCache: FeedCache;
+  routePlanner: RoutePlanner;
 }
 
 export function createApp({
   config,
   logger,
   feedCache,
+  routePlanner,
 }: AppDependencies): Express {
   const openApiDocument = buildOpenApiDocument();
   const app = express();
@@ -35,6 +39,7 @@ export function createApp({
   app.use(helmet());
 
   app.get('/feed/:dataset', createFeedHandler(feedCache));
+  app.post('/routes', createRoutesHandlers(routePlanner, logger));
   app.get('/health', createHealthHandler(feedCache));
   app.get('/openapi.json', (_request, response) => {
     response.json(openApiDocument);

@@ -8,6 +8,7 @@ import { createApp } from './app.js';
 import type { Config } from './config.js';
 import { openDatabase } from './repositories/database.js';
 import { FeedCache } from './services/feed/feedCache.js';
+import { loadRoutePlanner } from './services/routing/loadRoutePlanner.js';
 
 const QUERY_TIMEOUT_MS = 10_000;
 const SHUTDOWN_TIMEOUT_MS = 8_000;
@@ -27,9 +28,13 @@ export async function startServer(
 ): Promise<RunningServer> {
   const pool = await openDatabase(config.databaseUrl, QUERY_TIMEOUT_MS);
   const feedCache = new FeedCache(pool, config.cityUtcOffsetMinutes, logger);
+  const routePlanner = await loadRoutePlanner(
+    config.routingDataDirectory,
+    logger,
+  );
   const server = createServer(
     { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
-    createApp({ config, logger, feedCache }),
+    createApp({ config, logger, feedCache, routePlanner }),
   );
 
   async function close(): Promise<void> {

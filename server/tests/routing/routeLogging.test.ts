@@ -1,0 +1,35 @@
+import { pino } from 'pino';
+import request from 'supertest';
+import { describe, expect, it } from 'vitest';
+
+import { createValhallaPlanner } from '../../src/services/routing/valhallaPlanner.js';
+import { buildRouteRequest } from './fixtures.js';
+import { createRoutesApp } from './routesApp.js';
+
+const COORDINATE_PATTERN = /43\.0|141\.3/;
+
+describe('an unexpected Valhalla error', () => {
+  async function captureLog(): Promise<string> {
+    const lines: string[] = [];
+    const logger = pino({}, { write: line => lines.push(line) });
+    const planner = createValhallaPlanner({
+      route: (query: unknown): Promise<never> =>
+        Promise.reject(
+          Object.assign(new Error(JSON.stringify(query)), { code: 499 }),
+        ),
+    });
+    await request(createRoutesApp(planner, logger))
+      .post('/routes')
+      .send(buildRouteRequest())
+      .expect(500);
+    return lines.join('');
+  }
+
+  it('is logged with its code', async () => {
+    expect(await captureLog()).toContain('error code: 499');
+  });
+
+  it('is logged without the coordinates in its message', async () => {
+    expect(await captureLog()).not.toMatch(COORDINATE_PATTERN);
+  });
+});
