@@ -3,6 +3,7 @@ process.env.TZ ??= 'America/Los_Angeles';
 
 const UNTRANSPILED_PACKAGES = [
   '@?react-native[^/]*',
+  '@notifee',
   '@react-navigation',
   '@reduxjs',
   '@shopify/flash-list',
