@@ -28,6 +28,14 @@ export function toTimestamp(
   return Date.parse(`${date}T${time}Z`) - utcOffsetMinutes * MINUTE_MS;
 }
 
+/** Returns ISO 8601 text in UTC, the form in which items hold an instant. */
+export function toInstant(
+  cityTime: CityTime,
+  utcOffsetMinutes: number,
+): string {
+  return new Date(toTimestamp(cityTime, utcOffsetMinutes)).toISOString();
+}
+
 export function addDays(date: string, dayCount: number): string {
   return toCityTime(Date.parse(date) + dayCount * DAY_MS, 0).date;
 }

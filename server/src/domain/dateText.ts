@@ -1,4 +1,9 @@
-import { calendarDateSchema, timeOfDaySchema } from '../schemas/fields.js';
+import {
+  calendarDateSchema,
+  dateTimeSchema,
+  timeOfDaySchema,
+} from '../schemas/fields.js';
+import { toCityTime } from './cityTime.js';
 import { normalizeText } from './text.js';
 
 /** Indexed from Monday, as in RFC 5545 recurrence rules. */
@@ -11,6 +16,15 @@ const DATE_PATTERN =
 
 const TIME_PATTERN =
   /^(?<prefix>午前|午後)?(?<hour>\d{1,2})(?::(?<minute>\d{2})(?::[0-5]\d(?:\.\d+)?)?|時(?:(?<kanjiMinute>\d{1,2})分|(?<half>半))?)(?<suffix>am|pm)?$/;
+
+const DATE_TIME_PATTERN =
+  /^(?<dateText>.+?)(?:[ t]|(?<=[日)]))(?<timeText>(?:午[前後] ?)?\d{1,2}[:時].*)$/;
+
+export interface DateWithOptionalTime {
+  date: string;
+  /** `HH:MM`, with seconds only if an ISO 8601 instant has them. */
+  time?: string;
+}
 
 function padNumber(value: string | number): string {
   return String(value).padStart(2, '0');
@@ -59,4 +73,23 @@ export function parseTimeText(text: string): string | undefined {
   }
   const time = `${padNumber(hour)}:${padNumber(minute)}`;
   return timeOfDaySchema.safeParse(time).data;
+}
+
+/** Parses a date, a date and time, or an ISO 8601 instant, to city time. */
+export function parseDateTimeText(
+  text: string,
+  utcOffsetMinutes: number,
+): DateWithOptionalTime | undefined {
+  const isoText = text.trim().replace(' ', 'T');
+  if (dateTimeSchema.safeParse(isoText).success) {
+    const instant = new Date(isoText);
+    const { date, time } = toCityTime(instant.getTime(), utcOffsetMinutes);
+    const seconds = instant.toISOString().slice(16, -1).replace(':00.000', '');
+    return { date, time: time + seconds };
+  }
+  const { dateText = text, timeText } =
+    DATE_TIME_PATTERN.exec(normalizeText(text))?.groups ?? {};
+  const date = parseDateText(dateText);
+  const time = timeText && parseTimeText(timeText);
+  return date && (time || !timeText) ? { date, time } : undefined;
 }

@@ -1,6 +1,6 @@
 import type { DateRange } from './cityTime.js';
 import { parseDateText, WEEKDAY_NAMES } from './dateText.js';
-import { normalizeText } from './text.js';
+import { normalizeText, toComparisonKey } from './text.js';
 
 interface WeekdayRule {
   /** 0 is Monday. */
@@ -34,7 +34,7 @@ function splitTerms(text: string): string[] {
   return normalizeText(text)
     .replace(/(?<=[\d日)]) +(?=\d{4}|令和)/g, '、')
     .split(SEPARATOR_PATTERN)
-    .map(term => term.replace(/\s/g, ''))
+    .map(toComparisonKey)
     .filter(term => term !== '');
 }
 

@@ -8,3 +8,8 @@ export function normalizeText(text: string): string {
     .trim()
     .toLowerCase();
 }
+
+/** `normalizeText` without spaces: two texts that read the same share a key. */
+export function toComparisonKey(text: string): string {
+  return normalizeText(text).replace(/\s/g, '');
+}

@@ -22,7 +22,7 @@ export interface Candidate {
 export interface ImportResult {
   candidates: Candidate[];
   /** Report lines about the parts of the file that are not imported. */
-  notes: string[];
+  notes?: string[];
 }
 
 export function isFields(value: unknown): value is Fields {

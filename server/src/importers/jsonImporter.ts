@@ -9,6 +9,7 @@ import {
   type Fields,
   type ImportResult,
 } from './candidate.js';
+import { assertRowCount } from './limits.js';
 
 const documentSchema = z.object({ items: z.array(z.looseObject({})) });
 
@@ -44,6 +45,7 @@ export function importJson(dataset: Dataset, text: string): ImportResult {
       `expected JSON as { "items": [{ ... }] }\n${z.prettifyError(error)}`,
     );
   }
+  assertRowCount(data.items.length);
   const { shape } = PUBLICATION_SCHEMAS[dataset];
   const unknownFields = [...new Set(data.items.flatMap(Object.keys))]
     .filter(field => !Object.hasOwn(shape, field))

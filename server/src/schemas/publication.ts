@@ -93,7 +93,7 @@ const scheduleFields = {
 
 const SCHEMAS = {
   wards: wardSchema.extend({
-    id: idSchema.regex(/^[\w-]+$/, 'expected ASCII letters, digits, _ or -'),
+    id: idSchema.regex(/^\w[\w-]*$/, 'expected ASCII letters, digits, _ or -'),
     ...locationFields,
   }),
   systems: supportSystemSchema.extend({

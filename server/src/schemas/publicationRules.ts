@@ -2,7 +2,7 @@ import type { z } from 'zod';
 
 import type { FeedItem } from './datasets.js';
 
-const PERCENTILE_FIELDS = [
+export const PERCENTILE_FIELDS = [
   'p3',
   'p10',
   'p25',

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 
 import { toCityTime } from '../../domain/cityTime.js';
-import { normalizeText } from '../../domain/text.js';
+import { toComparisonKey } from '../../domain/text.js';
 import type { Fields } from '../../importers/candidate.js';
 import type { Dataset } from '../../schemas/datasets.js';
 
@@ -40,7 +40,7 @@ export function deriveId(
   utcOffsetMinutes: number,
 ): string {
   const key = getKeyValues(dataset, fields, utcOffsetMinutes)
-    .map(value => normalizeText(String(value ?? '')).replace(/\s/g, ''))
+    .map(value => toComparisonKey(String(value ?? '')))
     .join('\n');
   const hash = createHash('sha256').update(key).digest('hex');
   return `${dataset}-${hash.slice(0, ID_HASH_LENGTH)}`;

@@ -14,8 +14,8 @@ import {
 import { deriveId, getItemKey, isDerivedFacilityId } from './itemIdentity.js';
 import { normalizeFields } from './normalizeFields.js';
 
-/** NUL, an unpaired surrogate, or the replacement character of a bad decoding. */
-const CORRUPT_TEXT_PATTERN = /[\0\p{Surrogate}\uFFFD]/u;
+/** Characters that PostgreSQL rejects, or that only a wrong decoding produces. */
+const CORRUPT_TEXT_PATTERN = /[\0\p{Surrogate}\u0080-\u009F\uFFFD]/u;
 
 interface ValidationContext {
   dataset: Dataset;
@@ -99,7 +99,7 @@ function findKeyConflicts(
   }
   const ownerSource = sourcesByItemKey.get(key) ?? source;
   if (ownerSource !== source && !isDerivedFacilityId(key)) {
-    const message = `id ${key} belongs to source "${ownerSource}"; expected an id that no other source uses`;
+    const message = `id ${key} belongs to source "${ownerSource}"; expected an id that no other source uses, or none`;
     return [{ path, message }];
   }
   return [];
@@ -107,13 +107,14 @@ function findKeyConflicts(
 
 /** Keeps the first error of each location, which is the most specific. */
 function listErrors(candidate: Candidate, issues: FieldIssue[]): ItemError[] {
-  const errorsByLocation = new Map(
-    candidate.errors.map(error => [error.location, error]),
-  );
-  for (const { path, message } of issues) {
-    const location = candidate.locateField(path);
-    if (!errorsByLocation.has(location)) {
-      errorsByLocation.set(location, { location, message });
+  const errors = issues.map(({ path, message }) => ({
+    location: candidate.locateField(path),
+    message,
+  }));
+  const errorsByLocation = new Map<string, ItemError>();
+  for (const error of [...candidate.errors, ...errors]) {
+    if (!errorsByLocation.has(error.location)) {
+      errorsByLocation.set(error.location, error);
     }
   }
   return [...errorsByLocation.values()];
