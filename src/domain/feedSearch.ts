@@ -1,0 +1,36 @@
+import type {
+  Event,
+  Facility,
+  Salon,
+  SupportSystem,
+  Vaccine,
+} from '../types/feed';
+import type { Translatable } from './localization';
+import { createSearch } from './search';
+
+function getTextsInAllLanguages<Field extends string>(
+  item: Translatable & Partial<Record<Field, string>>,
+  fields: Field[],
+): (string | undefined)[] {
+  return fields.flatMap(field => [item[field], item.translations?.en?.[field]]);
+}
+
+export const searchSystems = createSearch<SupportSystem>(system =>
+  getTextsInAllLanguages(system, ['title', 'summary']),
+);
+
+export const searchEvents = createSearch<Event>(event =>
+  getTextsInAllLanguages(event, ['title', 'venueName', 'description']),
+);
+
+export const searchSalons = createSearch<Salon>(salon =>
+  getTextsInAllLanguages(salon, ['name', 'address']),
+);
+
+export const searchFacilities = createSearch<Facility>(facility =>
+  getTextsInAllLanguages(facility, ['name', 'address']),
+);
+
+export const searchVaccines = createSearch<Vaccine>(vaccine =>
+  getTextsInAllLanguages(vaccine, ['name', 'overview']),
+);

@@ -1,0 +1,69 @@
+import {
+  RECORD_KINDS,
+  type RecordCollections,
+  type RecordKind,
+  type TaggedRecord,
+} from '../types/records';
+
+export function createEmptyCollections(): RecordCollections {
+  return {
+    profile: [],
+    diaryEntry: [],
+    pregWeight: [],
+    vaccinationRecord: [],
+    vaccineExemption: [],
+    checkupRecord: [],
+    savedItem: [],
+  };
+}
+
+function appendRecord<Kind extends RecordKind>(
+  collections: RecordCollections,
+  { kind, record }: TaggedRecord<Kind>,
+): void {
+  collections[kind].push(record);
+}
+
+export function groupRecords(
+  records: readonly TaggedRecord[],
+): RecordCollections {
+  const collections = createEmptyCollections();
+  records.forEach(record => appendRecord(collections, record));
+  return collections;
+}
+
+export function flattenRecords(
+  collections: Partial<RecordCollections>,
+): TaggedRecord[] {
+  return RECORD_KINDS.flatMap(kind =>
+    (collections[kind] ?? []).map(record => ({ kind, record }) as TaggedRecord),
+  );
+}
+
+export function getRecordKey({ kind, record }: TaggedRecord): string {
+  return `${kind}:${record.id}`;
+}
+
+/** Returns the id of the profile that the record belongs to, if any. */
+export function getOwnerId({ record }: TaggedRecord): string | undefined {
+  if ('childId' in record) {
+    return record.childId;
+  }
+  return 'profileId' in record ? record.profileId : undefined;
+}
+
+export function getOwnedRecords(
+  collections: RecordCollections,
+  profileId: string,
+): TaggedRecord[] {
+  return flattenRecords(collections).filter(
+    record => getOwnerId(record) === profileId,
+  );
+}
+
+export function getPhotoFileNames({ kind, record }: TaggedRecord): string[] {
+  if (kind === 'diaryEntry') {
+    return record.photoUris;
+  }
+  return kind === 'profile' && record.photoUri ? [record.photoUri] : [];
+}

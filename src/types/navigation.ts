@@ -1,0 +1,30 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+
+export type CitySection = 'systems' | 'events' | 'salons' | 'saved';
+
+export type TabParamList = {
+  Home: undefined;
+  City: { section: CitySection } | undefined;
+  Map: undefined;
+  Diary: undefined;
+  Vaccines: undefined;
+};
+
+export type RootStackParamList = {
+  FirstLaunch: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Profiles: undefined;
+  ChildEditor: { profileId: string } | undefined;
+  /** Edits the family's pregnancy, or adds one when there is none. */
+  PregnancyEditor: undefined;
+  BirthEditor: undefined;
+  SystemDetail: { systemId: string };
+};
+
+export type ScreenProps<Name extends keyof RootStackParamList> =
+  StackScreenProps<RootStackParamList, Name>;
+
+export type TabScreenProps<Name extends keyof TabParamList> =
+  BottomTabScreenProps<TabParamList, Name>;
