@@ -21,17 +21,15 @@ test('extractArchive unzips into the output directory', async () => {
 });
 
 test('listEntries reports the uncompressed size', async () => {
-  jest
-    .mocked(listContents)
-    .mockResolvedValue([
-      {
-        path: 'a.json',
-        size: 900,
-        compressedSize: 90,
-        isDirectory: false,
-        isEncrypted: false,
-      },
-    ]);
+  jest.mocked(listContents).mockResolvedValue([
+    {
+      path: 'a.json',
+      size: 900,
+      compressedSize: 90,
+      isDirectory: false,
+      isEncrypted: false,
+    },
+  ]);
 
   expect(await archiver.listEntries('/export.zip')).toEqual([
     { path: 'a.json', uncompressedSize: 900, isDirectory: false },

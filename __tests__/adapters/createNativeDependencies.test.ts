@@ -1,4 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import axios from 'axios';
 import Config from 'react-native-config';
 
 import { createNativeDependencies } from '../../src/adapters/createNativeDependencies';
@@ -36,8 +37,13 @@ test.each([
   ['ios', 'http://localhost:3000'],
 ] as const)('a debug build on %s defaults to %s', (platform, expectedUrl) => {
   setPlatform(platform);
+  const createClient = jest.spyOn(axios, 'create');
 
-  expect(createNativeDependencies().config.serverUrl).toBe(expectedUrl);
+  createNativeDependencies();
+
+  expect(createClient).toHaveBeenLastCalledWith(
+    expect.objectContaining({ baseURL: expectedUrl }),
+  );
 });
 
 test.each([

@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 
 import { createHttpRouter } from '../../src/adapters/httpRouter';
+import { createApiClient } from '../../src/api/apiClient';
 import type { Router } from '../../src/ports/location';
 import type { Route, RouteRequest } from '../../src/types/feed';
 
@@ -29,7 +30,7 @@ function setResponse(httpStatus: number, body: string): void {
 beforeAll(async () => {
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const { port } = server.address() as AddressInfo;
-  router = createHttpRouter(`http://127.0.0.1:${port}`);
+  router = createHttpRouter(createApiClient(`http://127.0.0.1:${port}`));
 });
 
 afterAll(() => once(server.close(), 'close'));

@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import Config from 'react-native-config';
 
 import { version as appVersion } from '../../app.json';
+import { createApiClient } from '../api/apiClient';
 import type { AppDependencies } from '../ports/dependencies';
 import { appLifecycle } from './appLifecycle';
 import { archiver } from './archiver';
@@ -41,17 +42,18 @@ function readBuildVariables(): BuildVariables {
 
 export function createNativeDependencies(): AppDependencies {
   const variables = readBuildVariables();
+  const apiClient = createApiClient(variables.SERVER_URL);
   // iOS uses Apple Maps, which needs no key.
   const canShowMap =
     Platform.OS === 'ios' || variables.GOOGLE_MAPS_API_KEY !== undefined;
 
   return {
     config: {
-      serverUrl: variables.SERVER_URL,
       cityName: { ja: variables.CITY_NAME_JA, en: variables.CITY_NAME_EN },
       cityUtcOffsetMinutes: variables.CITY_UTC_OFFSET_MINUTES,
       appVersion,
     },
+    apiClient,
     appLifecycle,
     archiver,
     clock: systemClock,
@@ -67,7 +69,7 @@ export function createNativeDependencies(): AppDependencies {
     networkMonitor: createNetworkMonitor(),
     permissions,
     photoPicker,
-    router: createHttpRouter(variables.SERVER_URL),
+    router: createHttpRouter(apiClient),
     scheduler: createScheduler(consoleLogger),
     shareSheet,
     datePicker: createDatePicker(),

@@ -1,4 +1,4 @@
-import { createApiClient } from '../api/apiClient';
+import type { ApiClient } from '../api/apiClient';
 import { zPostRoutesResponse } from '../api/generated/zod.gen';
 import type { RouteFailure, Router, RouteResult } from '../ports/location';
 
@@ -15,9 +15,7 @@ function toRouteResult(httpStatus: number, body: unknown): RouteResult {
   return route ? { status: 'success', route } : { status: 'unavailable' };
 }
 
-export function createHttpRouter(serverUrl: string): Router {
-  const apiClient = createApiClient(serverUrl);
-
+export function createHttpRouter(apiClient: ApiClient): Router {
   return {
     async getRoute(request) {
       try {

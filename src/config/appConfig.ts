@@ -2,7 +2,6 @@ import type { Language } from '../types/common';
 
 /** Values that are fixed when the app is built. */
 export interface AppConfig {
-  serverUrl: string;
   cityName: Record<Language, string>;
   /** A fixed offset: the city must not observe daylight saving time. */
   cityUtcOffsetMinutes: number;

@@ -1,5 +1,6 @@
 import { createContext, useContext, type ComponentType } from 'react';
 
+import type { ApiClient } from '../api/apiClient';
 import type { AppConfig } from '../config/appConfig';
 import type { DeviceCalendar, LinkOpener, ShareSheet } from './externalApps';
 import type { Archiver, DocumentPicker, FileSystem } from './files';
@@ -24,6 +25,7 @@ import type {
 /** Everything that an entry point provides to `App`. */
 export interface AppDependencies {
   config: AppConfig;
+  apiClient: ApiClient;
   appLifecycle: AppLifecycle;
   archiver: Archiver;
   clock: Clock;
