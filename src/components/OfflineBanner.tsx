@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '../i18n/LocaleProvider';
+import type { FeedStatus } from '../types/feedStatus';
+import { Banner } from './Banner';
+
+/** Renders nothing while the content is current. */
+export function OfflineBanner({
+  status,
+}: {
+  status: FeedStatus;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatTimestamp } = useFormatters();
+  if (!status.isStale) {
+    return null;
+  }
+  const message =
+    status.lastSyncedAt === undefined
+      ? t('common.feed.neverSynced')
+      : t('common.feed.lastSynced', {
+          time: formatTimestamp(status.lastSyncedAt),
+        });
+  return (
+    <Banner
+      tone="warning"
+      icon="cloud-off-outline"
+      message={message}
+      action={{ label: t('common.retry'), onPress: status.refreshFeed }}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SCREEN_MARGIN, SPACING } from '../../theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
+import { AppText } from '../AppText';
+
+interface TabHeaderProps {
+  title: string;
+  /** A line above the title. */
+  overline?: string;
+  /** Icon buttons. */
+  children?: ReactNode;
+}
+
+export function TabHeader({
+  title,
+  overline,
+  children,
+}: TabHeaderProps): ReactElement {
+  return (
+    <View role="banner" style={styles.header}>
+      <View style={styles.titles}>
+        {overline ? (
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
+            {overline}
+          </AppText>
+        ) : null}
+        <AppText
+          role="heading"
+          variant="title"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
+          {title}
+        </AppText>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: 60,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: SPACING.sm,
+  },
+  titles: { flex: 1 },
+});

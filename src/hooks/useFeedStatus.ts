@@ -1,0 +1,32 @@
+import { useState } from 'react';
+
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import {
+  selectAvailability,
+  selectIsStale,
+  selectLastSyncedAt,
+} from '../store/selectors/feedSelectors';
+import { syncFeed } from '../store/thunks/syncThunks';
+import type { Dataset } from '../types/feed';
+import type { FeedStatus } from '../types/feedStatus';
+
+/** A background sync that changes nothing does not re-render the caller. */
+export function useFeedStatus(datasets: readonly Dataset[]): FeedStatus {
+  const dispatch = useAppDispatch();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const availability = useAppSelector(state =>
+    selectAvailability(state, datasets),
+  );
+  const isStale = useAppSelector(state => selectIsStale(state, datasets));
+  const lastSyncedAt = useAppSelector(state =>
+    isStale ? selectLastSyncedAt(state, datasets) : undefined,
+  );
+
+  async function refreshFeed(): Promise<void> {
+    setIsRefreshing(true);
+    await dispatch(syncFeed());
+    setIsRefreshing(false);
+  }
+
+  return { availability, isStale, lastSyncedAt, isRefreshing, refreshFeed };
+}

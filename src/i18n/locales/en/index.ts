@@ -1,0 +1,17 @@
+import { city } from './city';
+import { common } from './common';
+import { home } from './home';
+import { launch } from './launch';
+import { profiles } from './profiles';
+import { saved } from './saved';
+import { systems } from './systems';
+
+export const en = {
+  city,
+  common,
+  home,
+  launch,
+  profiles,
+  saved,
+  systems,
+};

@@ -1,0 +1,4 @@
+export const saved = {
+  add: 'Save {{title}}',
+  remove: 'Remove {{title}} from Saved',
+};

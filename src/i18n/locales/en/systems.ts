@@ -1,0 +1,32 @@
+export const systems = {
+  search: 'Search support',
+  count_one: '{{count}} service',
+  count_other: '{{count}} services',
+  purpose: 'Purpose',
+  age: 'Age',
+  purposes: {
+    money: 'Money',
+    health: 'Health',
+    childcare: 'Childcare',
+    consultation: 'Consultation',
+    pregnancy: 'Pregnancy and birth',
+  },
+  sortBy: 'Sort by',
+  sortOrders: {
+    bestMatch: 'Best match',
+    purpose: 'By purpose',
+    age: 'By age',
+    ward: 'By ward',
+  },
+  empty: {
+    title: 'No support listed yet',
+    message: 'The city hasn’t published any yet. Pull down to check again.',
+  },
+  about: 'About',
+  eligibility: 'Who can use it',
+  howToApply: 'How to apply',
+  contact: 'Contact office',
+  call: 'Call {{phone}}',
+  openPage: 'Open official page',
+  updated: 'Updated {{date}}',
+};
