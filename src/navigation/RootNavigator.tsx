@@ -1,0 +1,60 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { usePreferenceFailureToast } from '../hooks/usePreferenceFailureToast';
+import { FirstLaunchScreen } from '../screens/launch/FirstLaunchScreen';
+import { BirthEditorScreen } from '../screens/profiles/BirthEditorScreen';
+import { ChildEditorScreen } from '../screens/profiles/ChildEditorScreen';
+import { PregnancyEditorScreen } from '../screens/profiles/PregnancyEditorScreen';
+import { ProfilesScreen } from '../screens/profiles/ProfilesScreen';
+import { SystemDetailScreen } from '../screens/systems/SystemDetailScreen';
+import { useAppSelector } from '../store/hooks';
+import { selectIsFirstLaunch } from '../store/slices/usageSlice';
+import { useReducedMotion } from '../theme/motion';
+import type { RootStackParamList } from '../types/navigation';
+import { TabNavigator } from './TabNavigator';
+import { useNavigationTheme } from './useNavigationTheme';
+
+const Stack = createStackNavigator<RootStackParamList>();
+
+export function RootNavigator(): ReactElement {
+  const isFirstLaunch = useAppSelector(selectIsFirstLaunch);
+  const isMotionReduced = useReducedMotion();
+  const theme = useNavigationTheme();
+  usePreferenceFailureToast();
+
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          cardStyle: styles.card,
+          animation: isMotionReduced ? 'none' : undefined,
+        }}
+      >
+        {isFirstLaunch ? (
+          <Stack.Screen name="FirstLaunch" component={FirstLaunchScreen} />
+        ) : (
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+        )}
+        {/* The key closes these screens when First launch ends. */}
+        <Stack.Group navigationKey={isFirstLaunch ? 'firstLaunch' : 'tabs'}>
+          <Stack.Screen name="Profiles" component={ProfilesScreen} />
+          <Stack.Screen name="ChildEditor" component={ChildEditorScreen} />
+          <Stack.Screen
+            name="PregnancyEditor"
+            component={PregnancyEditorScreen}
+          />
+          <Stack.Screen name="BirthEditor" component={BirthEditorScreen} />
+          <Stack.Screen name="SystemDetail" component={SystemDetailScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1 },
+});

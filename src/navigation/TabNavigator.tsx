@@ -1,0 +1,21 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import { CityScreen } from '../screens/city/CityScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import type { TabParamList } from '../types/navigation';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator(): ReactElement {
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={props => <TabBar {...props} />}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="City" component={CityScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '../../components/layout/Screen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { useFeedStatus } from '../../hooks/useFeedStatus';
+import { DATASETS } from '../../types/feed';
+import { AreaTiles } from './AreaTiles';
+import { BirthSuggestion } from './BirthSuggestion';
+import { HomeHeader } from './HomeHeader';
+import { ProfileBanners } from './ProfileBanners';
+import { UnreadableRecordsBanner } from './UnreadableRecordsBanner';
+
+export function HomeScreen(): ReactElement {
+  const feedStatus = useFeedStatus(DATASETS);
+  return (
+    <Screen>
+      <HomeHeader />
+      <ScrollContent feedStatus={feedStatus}>
+        <OfflineBanner status={feedStatus} />
+        <UnreadableRecordsBanner />
+        <ProfileBanners />
+        <BirthSuggestion />
+        <AreaTiles />
+      </ScrollContent>
+    </Screen>
+  );
+}
