@@ -21,6 +21,7 @@ module.exports = {
   testMatch: ['**/*.test.{ts,tsx}'],
   testTimeout: 60_000,
   setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,

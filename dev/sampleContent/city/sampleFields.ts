@@ -7,7 +7,7 @@ import type {
 
 export type LocalizedText = Record<Language, string>;
 
-const CITY_UTC_OFFSET_MINUTES = 9 * 60;
+export const CITY_UTC_OFFSET_MINUTES = 9 * 60;
 
 /** Converts `date` and `time` in city time to an ISO date-time in UTC. */
 export function toDateTime(date: CalendarDate, time: TimeOfDay): string {

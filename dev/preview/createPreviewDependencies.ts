@@ -1,0 +1,87 @@
+import { appLifecycle } from '../../src/adapters/appLifecycle';
+import { consoleLogger } from '../../src/adapters/consoleLogger';
+import { createHttpRouter } from '../../src/adapters/httpRouter';
+import { linkOpener } from '../../src/adapters/linkOpener';
+import { systemClock } from '../../src/adapters/systemClock';
+import { toCalendarDate } from '../../src/domain/calendarDate';
+import type { AppDependencies } from '../../src/ports/dependencies';
+import type { Databases } from '../../src/ports/storage';
+import { createFakeDependencies } from '../fakes/createFakeDependencies';
+import { createFakePhotoPicker } from '../fakes/fakePhotos';
+import { buildScenarioRecords } from '../sampleContent/families/buildScenarioRecords';
+import { seedPhone } from '../sampleContent/families/seedPhone';
+import { createBrowserFileSystem } from './browserFileSystem';
+import { createBrowserStorage } from './browserStorage';
+import { BrowserDatePicker, BrowserLinearGradient } from './browserViews';
+import { drawSamplePhoto } from './drawSamplePhoto';
+import type { PreviewParameters } from './previewParameters';
+
+function injectFailure(
+  databases: Databases,
+  failure: PreviewParameters['fail'],
+): void {
+  function rejectCall(): Promise<never> {
+    return Promise.reject(new Error(`injected failure: ${failure}`));
+  }
+  if (failure === 'recordReads') {
+    databases.records.getAllKeys = rejectCall;
+  } else if (failure === 'recordWrites') {
+    databases.records.setMany = rejectCall;
+  } else if (failure === 'preferenceReads') {
+    databases.preferences.getItem = rejectCall;
+  }
+}
+
+export async function createPreviewDependencies({
+  scenario,
+  network,
+  deny = [],
+  language = navigator.language.startsWith('ja') ? 'ja' : 'en',
+  fail,
+}: PreviewParameters): Promise<AppDependencies> {
+  const fileSystem = await createBrowserFileSystem(scenario === undefined);
+  const fakes = createFakeDependencies({
+    serverUrl: location.origin,
+    now: Date.now(),
+    fileSystem,
+  });
+  fakes.networkMonitor.setOnline(network !== 'offline');
+  deny.forEach(name => fakes.permissions.denied.add(name));
+
+  // The cache always persists, so that `network=offline` shows what an earlier visit synced.
+  const databases: Databases = {
+    ...fakes.databases,
+    cache: createBrowserStorage('cache'),
+  };
+  if (scenario) {
+    const records = buildScenarioRecords(
+      scenario,
+      toCalendarDate(Date.now()),
+      language,
+    );
+    await seedPhone(
+      fakes,
+      { records, settings: { ward: 'chuo' } },
+      drawSamplePhoto,
+    );
+    fakes.permissions.requested.add('location').add('notifications');
+  } else {
+    databases.records = createBrowserStorage('records');
+    databases.preferences = createBrowserStorage('preferences');
+  }
+  injectFailure(databases, fail);
+
+  return {
+    ...fakes,
+    appLifecycle,
+    clock: systemClock,
+    databases,
+    deviceLocale: { getLanguage: () => language },
+    linkOpener,
+    logger: consoleLogger,
+    photoPicker: createFakePhotoPicker(fileSystem, drawSamplePhoto),
+    router: createHttpRouter(fakes.apiClient),
+    datePicker: { presentation: 'inline', Component: BrowserDatePicker },
+    LinearGradient: BrowserLinearGradient,
+  };
+}

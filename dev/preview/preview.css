@@ -1,0 +1,44 @@
+@font-face {
+  font-family: RoundedMplus1c-Medium;
+  src: url('../../assets/fonts/RoundedMplus1c-Medium.ttf');
+}
+
+@font-face {
+  font-family: RoundedMplus1c-Bold;
+  src: url('../../assets/fonts/RoundedMplus1c-Bold.ttf');
+}
+
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+html {
+  height: 100%;
+  color-scheme: light dark;
+  background: light-dark(#ece7ee, #0d0b12);
+}
+
+/* A phone-wide column. The transform confines the fixed-position modals to it. */
+body {
+  height: 100%;
+  max-width: 430px;
+  margin: 0 auto;
+  overflow: hidden;
+  transform: translateZ(0);
+}
+
+#root {
+  display: flex;
+  height: 100%;
+}
+
+/* A phone shows neither scrollbars nor an outline around the focused input. */
+* {
+  scrollbar-width: none;
+}
+
+input,
+textarea {
+  outline: none;
+}

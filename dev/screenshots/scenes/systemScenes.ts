@@ -1,0 +1,47 @@
+import type { Scene, SceneContext } from '../scene';
+import { buildListStateScenes } from './listStateScenes';
+
+const query = { scenario: 'family' } as const;
+
+function openSystems({ pressControl, t }: SceneContext): Promise<void> {
+  return pressControl('tab', t('common.tabs.City'));
+}
+
+async function openChildAllowance(context: SceneContext): Promise<void> {
+  await openSystems(context);
+  await context.page.getByRole('searchbox').fill('児童手当');
+  await context.pressControl('button', /^(Child allowance|児童手当)/i);
+}
+
+export const SYSTEM_SCENES: Scene[] = [
+  ...buildListStateScenes('systems', 'systems', openSystems),
+  {
+    name: 'systems-filter-sheet',
+    query,
+    async prepareScreen(context) {
+      await openSystems(context);
+      await context.pressControl('button', context.t('systems.purpose'));
+      await context.pressControl(
+        'checkbox',
+        context.t('systems.purposes.health'),
+      );
+    },
+  },
+  {
+    name: 'systems-no-match',
+    query,
+    async prepareScreen(context) {
+      await openSystems(context);
+      await context.page.getByRole('searchbox').fill('zeppelin');
+    },
+  },
+  { name: 'systems-detail', query, prepareScreen: openChildAllowance },
+  {
+    name: 'systems-detail-scrolled',
+    query,
+    async prepareScreen(context) {
+      await openChildAllowance(context);
+      await context.scrollContent(2000);
+    },
+  },
+];
