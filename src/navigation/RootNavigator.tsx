@@ -10,6 +10,7 @@ import { ChildEditorScreen } from '../screens/profiles/ChildEditorScreen';
 import { PregnancyEditorScreen } from '../screens/profiles/PregnancyEditorScreen';
 import { ProfilesScreen } from '../screens/profiles/ProfilesScreen';
 import { SystemDetailScreen } from '../screens/systems/SystemDetailScreen';
+import { UrgentHelpScreen } from '../screens/systems/UrgentHelpScreen';
 import { useAppSelector } from '../store/hooks';
 import { selectIsFirstLaunch } from '../store/slices/usageSlice';
 import { useReducedMotion } from '../theme/motion';
@@ -49,6 +50,7 @@ export function RootNavigator(): ReactElement {
           />
           <Stack.Screen name="BirthEditor" component={BirthEditorScreen} />
           <Stack.Screen name="SystemDetail" component={SystemDetailScreen} />
+          <Stack.Screen name="UrgentHelp" component={UrgentHelpScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

@@ -20,6 +20,7 @@ export type RootStackParamList = {
   /** Edits the family's pregnancy, or adds one when there is none. */
   PregnancyEditor: undefined;
   BirthEditor: undefined;
+  UrgentHelp: undefined;
   SystemDetail: { systemId: string };
 };
 

@@ -9,6 +9,7 @@ import { AreaTiles } from './AreaTiles';
 import { BirthSuggestion } from './BirthSuggestion';
 import { HomeHeader } from './HomeHeader';
 import { ProfileBanners } from './ProfileBanners';
+import { Shortcuts } from './Shortcuts';
 import { UnreadableRecordsBanner } from './UnreadableRecordsBanner';
 
 export function HomeScreen(): ReactElement {
@@ -22,6 +23,7 @@ export function HomeScreen(): ReactElement {
         <ProfileBanners />
         <BirthSuggestion />
         <AreaTiles />
+        <Shortcuts />
       </ScrollContent>
     </Screen>
   );

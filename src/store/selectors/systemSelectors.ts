@@ -24,3 +24,7 @@ export const selectFilteredSystems = createSelector(
       wards.map(ward => ward.id),
     ),
 );
+
+export const selectEmergencySystems = createSelector([selectSystems], systems =>
+  systems.filter(system => system.isEmergency),
+);

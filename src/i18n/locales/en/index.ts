@@ -5,6 +5,7 @@ import { launch } from './launch';
 import { profiles } from './profiles';
 import { saved } from './saved';
 import { systems } from './systems';
+import { urgentHelp } from './urgentHelp';
 
 export const en = {
   city,
@@ -14,4 +15,5 @@ export const en = {
   profiles,
   saved,
   systems,
+  urgentHelp,
 };

@@ -7,6 +7,7 @@ import { launch } from './launch';
 import { profiles } from './profiles';
 import { saved } from './saved';
 import { systems } from './systems';
+import { urgentHelp } from './urgentHelp';
 
 export const ja: Translation<typeof en> = {
   city,
@@ -16,4 +17,5 @@ export const ja: Translation<typeof en> = {
   profiles,
   saved,
   systems,
+  urgentHelp,
 };
