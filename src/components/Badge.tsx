@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Tone } from '../theme/colors';
+import type { Tone, ToneColors } from '../theme/colors';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 import { AppText } from './AppText';
@@ -9,12 +9,14 @@ import { Icon, type IconName } from './Icon';
 
 export interface BadgeProps {
   label: string;
-  tone: Tone;
+  tone: Tone | ToneColors;
   icon?: IconName;
 }
 
 export function Badge({ label, tone, icon }: BadgeProps): ReactElement {
-  const { foreground, background } = useTheme().tones[tone];
+  const { tones } = useTheme();
+  const { foreground, background } =
+    typeof tone === 'string' ? tones[tone] : tone;
   return (
     <View style={[styles.badge, { backgroundColor: background }]}>
       {icon && <Icon name={icon} size={14} color={foreground} />}

@@ -2,12 +2,15 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
+import type { PlaceReference } from './map';
+
 export type CitySection = 'systems' | 'events' | 'salons' | 'saved';
 
 export type TabParamList = {
   Home: undefined;
   City: { section: CitySection } | undefined;
-  Map: undefined;
+  /** Selects `place`, whether or not its layer is on. */
+  Map: { place?: PlaceReference | 'nearestNursingRoom' } | undefined;
   Diary: undefined;
   Vaccines: undefined;
 };

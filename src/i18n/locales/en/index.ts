@@ -2,6 +2,7 @@ import { city } from './city';
 import { common } from './common';
 import { home } from './home';
 import { launch } from './launch';
+import { map } from './map';
 import { profiles } from './profiles';
 import { saved } from './saved';
 import { systems } from './systems';
@@ -12,6 +13,7 @@ export const en = {
   common,
   home,
   launch,
+  map,
   profiles,
   saved,
   systems,

@@ -4,6 +4,7 @@ import { city } from './city';
 import { common } from './common';
 import { home } from './home';
 import { launch } from './launch';
+import { map } from './map';
 import { profiles } from './profiles';
 import { saved } from './saved';
 import { systems } from './systems';
@@ -14,6 +15,7 @@ export const ja: Translation<typeof en> = {
   common,
   home,
   launch,
+  map,
   profiles,
   saved,
   systems,

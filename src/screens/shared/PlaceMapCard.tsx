@@ -1,0 +1,122 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { PressableCard } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { getStreetRegion } from '../../domain/mapRegion';
+import { getPlaceLayers } from '../../domain/places';
+import { useDependencies } from '../../ports/dependencies';
+import { useAppSelector } from '../../store/hooks';
+import { selectIsOnline } from '../../store/slices/deviceSlice';
+import { SPACING } from '../../theme/metrics';
+import { useTheme } from '../../theme/theme';
+import type { Place } from '../../types/map';
+import { PlaceMarker } from '../map/Markers';
+import { usePlaceTexts } from '../map/usePlaceTexts';
+import { useShowOnMap } from '../map/useShowOnMap';
+
+interface StaticMapProps {
+  place: Place;
+  venueName: string;
+}
+
+function StaticMap({ place, venueName }: StaticMapProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { colors, colorScheme } = useTheme();
+  const { MapView } = useDependencies();
+  const isOnline = useAppSelector(selectIsOnline);
+  const { lat, lon } = place.item;
+
+  if (!MapView) {
+    return null;
+  }
+  if (!isOnline) {
+    return (
+      <View style={[styles.offline, { backgroundColor: colors.divider }]}>
+        <Icon name="cloud-off-outline" size={28} color={colors.textSecondary} />
+        <AppText variant="bodySmall" color="textSecondary">
+          {t('map.needsConnection')}
+        </AppText>
+      </View>
+    );
+  }
+  return (
+    <View aria-hidden>
+      <MapView
+        // `initialRegion` is read once, so a moved place needs a new map.
+        key={`${lat},${lon}`}
+        initialRegion={getStreetRegion(place.item)}
+        markers={[
+          {
+            key: 'place',
+            coordinate: { lat, lon },
+            accessibilityLabel: venueName,
+            content: <PlaceMarker layer={getPlaceLayers(place)[0]} />,
+          },
+        ]}
+        isInteractive={false}
+        colorScheme={colorScheme}
+        style={styles.map}
+      />
+    </View>
+  );
+}
+
+/** A static map of `place` with its name and address. Opens it on the Map tab. */
+export function PlaceMapCard({ place }: { place: Place }): ReactElement {
+  const { t } = useTranslation();
+  const { MapView } = useDependencies();
+  const showOnMap = useShowOnMap();
+  const { venueName, address, area } = usePlaceTexts(place);
+
+  return (
+    <PressableCard
+      onPress={() =>
+        showOnMap({ dataset: place.dataset, itemId: place.item.id })
+      }
+      style={styles.card}
+    >
+      <StaticMap place={place} venueName={venueName} />
+      <View style={styles.caption}>
+        <View style={styles.texts}>
+          <AppText variant="bodyBold">{venueName}</AppText>
+          {address ? (
+            <AppText variant="caption" color="textSecondary">
+              {address}
+            </AppText>
+          ) : null}
+          <AppText variant="caption" color="textSecondary">
+            {area}
+          </AppText>
+        </View>
+        <AppText variant="label" color="primary">
+          {t(MapView ? 'map.showOnMap' : 'map.directions')}
+        </AppText>
+      </View>
+    </PressableCard>
+  );
+}
+
+const MAP_HEIGHT = 128;
+
+const styles = StyleSheet.create({
+  card: { padding: 0, gap: 0 },
+  map: { height: MAP_HEIGHT },
+  offline: {
+    minHeight: MAP_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    padding: SPACING.lg,
+  },
+  caption: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    padding: 14,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+});
