@@ -1,19 +1,18 @@
 import { parseArgs } from 'node:util';
 
 import { chromium, type Browser } from '@playwright/test';
-import { build, preview } from 'vite';
 import * as z from 'zod';
 
-import { toCityTime } from '../../src/domain/cityTime';
 import { LANGUAGES } from '../../src/types/common';
-import { startFeedServer } from '../feedServer/startFeedServer';
-import { buildSampleCity } from '../sampleContent/city/buildSampleCity';
-import { CITY_UTC_OFFSET_MINUTES } from '../sampleContent/city/sampleFields';
-import { REFERENCE_CONTENT } from '../sampleContent/referenceContent';
+import { getChromiumLaunchOptions } from '../scripts/chromium';
+import { printLine, runScript } from '../scripts/script';
+import { startTestEnvironment } from '../scripts/testEnvironment';
 import { emulateFontScale } from './emulateFontScale';
 import { openScene, SCENE_CONTEXT_OPTIONS } from './openScene';
 import type { Scene } from './scene';
 import { SCENES } from './scenes';
+
+const WORKER_COUNT = 3;
 
 const optionsSchema = z.object({
   only: z.string().default(''),
@@ -56,7 +55,7 @@ async function captureScene(
     colorScheme: theme,
     viewport: { width, height },
   });
-  page.setDefaultTimeout(20_000);
+  page.setDefaultTimeout(45_000);
   const errors: unknown[] = [];
   page.on('pageerror', error => errors.push(error));
   if (fontScale > 1) {
@@ -68,43 +67,26 @@ async function captureScene(
   await page.screenshot({ path });
   await page.close();
 
-  process.stdout.write(`${path}\n`);
+  printLine(path);
   if (errors.length > 0) {
     process.stderr.write(`scene ${scene.name} failed: ${errors.join('\n')}\n`);
     process.exitCode = 1;
   }
 }
 
-async function main(): Promise<void> {
-  const feedServer = await startFeedServer({
-    ...REFERENCE_CONTENT,
-    ...buildSampleCity(toCityTime(Date.now(), CITY_UTC_OFFSET_MINUTES).date),
-  });
-  process.env.SERVER_URL ??= feedServer.url;
-  const viteOptions = {
-    configFile: 'dev/preview/vite.config.mts',
-    logLevel: 'error',
-  } as const;
-  await build(viteOptions);
-  const previewServer = await preview({
-    ...viteOptions,
-    preview: { port: 0, host: '127.0.0.1' },
-  });
-  const browser = await chromium.launch({
-    executablePath: '/usr/bin/chromium',
-  });
-  for (const scene of SCENES.filter(({ name }) =>
+runScript(async () => {
+  const { previewUrl, stopServices } = await startTestEnvironment();
+  const browser = await chromium.launch(getChromiumLaunchOptions());
+  // The workers share one iterator, so each scene is captured once.
+  const scenes = SCENES.filter(({ name }) =>
     new RegExp(only).test(name),
-  )) {
-    await captureScene(
-      browser,
-      previewServer.resolvedUrls?.local[0] ?? '',
-      scene,
-    );
-  }
+  ).values();
+  const workers = Array.from({ length: WORKER_COUNT }, async () => {
+    for (const scene of scenes) {
+      await captureScene(browser, previewUrl, scene);
+    }
+  });
+  await Promise.all(workers);
   await browser.close();
-  await previewServer.close();
-  await feedServer.stopServer();
-}
-
-main();
+  await stopServices();
+});
