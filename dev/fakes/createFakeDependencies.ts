@@ -31,6 +31,11 @@ import {
   type FakeImageResizer,
   type FakePhotoPicker,
 } from './fakePhotos';
+import {
+  createFakePushTopics,
+  idleNoticePoller,
+  type FakePushTopics,
+} from './fakePushTopics';
 import { createFakeScheduler, type FakeScheduler } from './fakeScheduler';
 import { createFakeStorage, type FakeStorage } from './fakeStorage';
 import {
@@ -59,6 +64,7 @@ export interface FakeDependencies extends AppDependencies {
   networkMonitor: FakeNetworkMonitor;
   permissions: FakePermissions;
   photoPicker: FakePhotoPicker;
+  pushTopics: FakePushTopics;
   router: FakeRouter;
   scheduler: FakeScheduler;
   shareSheet: FakeShareSheet;
@@ -118,8 +124,10 @@ export function createFakeDependencies({
     linkOpener: createFakeLinkOpener(),
     logger: createFakeLogger(),
     networkMonitor,
+    noticePoller: idleNoticePoller,
     permissions,
     photoPicker: createFakePhotoPicker(fileSystem),
+    pushTopics: createFakePushTopics(),
     router: createFakeRouter(),
     scheduler: createFakeScheduler(clock),
     shareSheet: createFakeShareSheet(fileSystem),

@@ -2,6 +2,7 @@ import { appLifecycle } from '../../src/adapters/appLifecycle';
 import { consoleLogger } from '../../src/adapters/consoleLogger';
 import { createHttpRouter } from '../../src/adapters/httpRouter';
 import { linkOpener } from '../../src/adapters/linkOpener';
+import { createPollingPushTopics } from '../../src/adapters/pollingPushTopics';
 import { systemClock } from '../../src/adapters/systemClock';
 import { toCalendarDate } from '../../src/domain/calendarDate';
 import type { AppDependencies } from '../../src/ports/dependencies';
@@ -73,6 +74,7 @@ export async function createPreviewDependencies({
 
   return {
     ...fakes,
+    ...createPollingPushTopics({ appLifecycle, clock: systemClock }),
     appLifecycle,
     clock: systemClock,
     databases,

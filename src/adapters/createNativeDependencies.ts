@@ -27,6 +27,7 @@ import { MapView } from './MapView';
 import { createNetworkMonitor } from './networkMonitor';
 import { permissions } from './permissions';
 import { photoPicker } from './photoPicker';
+import { createPollingPushTopics } from './pollingPushTopics';
 import { createScheduler } from './scheduler';
 import { shareSheet } from './shareSheet';
 import { systemClock } from './systemClock';
@@ -69,6 +70,7 @@ export function createNativeDependencies(): AppDependencies {
     networkMonitor: createNetworkMonitor(),
     permissions,
     photoPicker,
+    ...createPollingPushTopics({ appLifecycle, clock: systemClock }),
     router: createHttpRouter(apiClient),
     scheduler: createScheduler(consoleLogger),
     shareSheet,

@@ -10,7 +10,7 @@ import type {
   LinearGradientProps,
   MapViewProps,
 } from './nativeViews';
-import type { Scheduler } from './notifications';
+import type { NoticePoller, PushTopics, Scheduler } from './notifications';
 import type { Permissions } from './permissions';
 import type { ImageResizer, PhotoPicker } from './photos';
 import type { Databases } from './storage';
@@ -39,8 +39,10 @@ export interface AppDependencies {
   linkOpener: LinkOpener;
   logger: Logger;
   networkMonitor: NetworkMonitor;
+  noticePoller: NoticePoller;
   permissions: Permissions;
   photoPicker: PhotoPicker;
+  pushTopics: PushTopics;
   router: Router;
   scheduler: Scheduler;
   shareSheet: ShareSheet;

@@ -1,4 +1,5 @@
 import type { Timestamp, Unsubscribe } from '../types/common';
+import type { Notice } from '../types/feed';
 
 /** Passed back to `Scheduler.onPress` when the user taps the notification. */
 export type NotificationData = Record<string, string>;
@@ -27,4 +28,26 @@ export interface Scheduler {
   clearNotifications(): Promise<void>;
   /** Also reports a tap that launched the app or preceded this subscription. */
   onPress(listener: (data: NotificationData) => void): Unsubscribe;
+}
+
+export interface PushMessage {
+  topic: string;
+  notice: Notice;
+}
+
+/** A topic is `all`, a ward id or an age band. No identity is sent. */
+export interface PushTopics {
+  /** Idempotent. The app subscribes to its topics again at each launch. */
+  subscribe(topic: string): Promise<void>;
+  unsubscribe(topic: string): Promise<void>;
+  /** A notice can arrive more than once. */
+  onMessage(handler: (message: PushMessage) => void): Unsubscribe;
+}
+
+/** Connects a polling `PushTopics` to the app's sync, which makes the requests. */
+export interface NoticePoller {
+  /** Takes one listener at a time. No poll is due while no topic is subscribed. */
+  onPollDue(listener: () => void): Unsubscribe;
+  /** Calls the `onMessage` handlers at once, if a topic of `notice` is subscribed. */
+  deliverNotice(notice: Notice): void;
 }
