@@ -18,8 +18,8 @@ import { getSessionKey, sortSessions, type Session } from './sessionOrder.js';
 
 type Salon = ContentItem<'salons'>;
 
-/** Twelve weeks from Monday still reach 77 days ahead on Sunday. */
-const WINDOW_DAY_COUNT = 12 * 7;
+/** Even on Sunday, a weekly salon then has a session at least 75 days ahead. */
+const WINDOW_DAY_COUNT = 13 * 7;
 
 /** 年末年始 is the statutory closure of government offices, as `MM-DD`. */
 const NEW_YEAR_START = '12-29';

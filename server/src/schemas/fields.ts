@@ -9,9 +9,12 @@ export const webUrlSchema = z.url({
   error: 'expected an http or https URL',
 });
 
-export const calendarDateSchema = z.iso.date();
+export const calendarDateSchema = z.iso.date('expected a date as YYYY-MM-DD');
 
-export const dateTimeSchema = z.iso.datetime({ offset: true });
+export const dateTimeSchema = z.iso.datetime({
+  offset: true,
+  error: 'expected a date and time such as 2027-04-02T10:00:00+09:00',
+});
 
 export const timeOfDaySchema = z
   .string()

@@ -1,3 +1,4 @@
+import { toComparisonKey } from '../../domain/text.js';
 import type { ContentItem } from '../../schemas/publication.js';
 import type { Candidate, Fields, ImportResult } from '../candidate.js';
 import type { Columns, TableFormat } from '../table/tableFormat.js';
@@ -55,8 +56,8 @@ const DOSE_COLUMNS: Columns = {
 function checkRepeatedCells([firstRow, ...laterRows]: DoseRows): void {
   for (const row of laterRows) {
     for (const field of Object.keys(VACCINE_COLUMNS)) {
-      const text = row.getText(field).trim();
-      if (text && text !== firstRow.getText(field).trim()) {
+      const text = toComparisonKey(row.getText(field));
+      if (text && text !== toComparisonKey(firstRow.getText(field))) {
         row.addError(
           field,
           `expected a blank, or the value in ${firstRow.label}`,
@@ -93,7 +94,7 @@ function importVaccines(rows: TableRow[]): ImportResult {
   for (const row of rows) {
     const keys = ['id', 'name']
       .filter(field => row.getText(field))
-      .map(field => `${field}=${row.getText(field).trim()}`);
+      .map(field => `${field}=${toComparisonKey(row.getText(field))}`);
     const existingGroup = groupsByKey.get(keys[0] ?? '');
     if (existingGroup) {
       existingGroup.push(row);

@@ -1,20 +1,36 @@
-/**
- * Text that a spreadsheet would evaluate as a formula, or convert to a number
- * or a date. Leading apostrophes are included so that escaping is reversible.
- */
-const UNSAFE_TEXT_PATTERN =
-  /^'*(?:\s*[=+\-@＝＋－＠]|0\d+$|\d{12,}$|\d+(?:[-/:.e]\d+){1,2}$)/i;
+import { normalizeText } from '../../domain/text.js';
+
+const FORMULA_PATTERN = /^\s*[=+\-@＝＋－＠]/;
+
+/** Text that a spreadsheet converts to a number, a date or a time. */
+const CONVERTIBLE_PATTERN = /^(?:0\d+|\d{12,}|\d+(?:[-/:.e]\d+){1,2})$/i;
 
 /** Spreadsheets leave a Japanese phone number with hyphens as text. */
 const PHONE_NUMBER_PATTERN = /^0\d+-\d+-\d{3,4}$/;
 
-export function escapeCell(text: string): string {
-  const isUnsafe =
-    UNSAFE_TEXT_PATTERN.test(text) && !PHONE_NUMBER_PATTERN.test(text);
-  return isUnsafe ? `'${text}` : text;
+/** People type a dash for "no value". */
+function isDash(text: string): boolean {
+  return /^[-ー]$/.test(normalizeText(text));
 }
 
+/** Ignores leading apostrophes, so that escaping is reversible. */
+function needsEscaping(text: string): boolean {
+  const content = text.replace(/^'+/, '');
+  return (
+    FORMULA_PATTERN.test(content) ||
+    isDash(content) ||
+    (CONVERTIBLE_PATTERN.test(content) && !PHONE_NUMBER_PATTERN.test(content))
+  );
+}
+
+export function escapeCell(text: string): string {
+  return needsEscaping(text) ? `'${text}` : text;
+}
+
+/** The inverse of `escapeCell`. An unescaped dash becomes ''. */
 export function unescapeCell(text: string): string {
-  const isEscaped = text.startsWith("'") && UNSAFE_TEXT_PATTERN.test(text);
-  return isEscaped ? text.slice(1) : text;
+  if (text.startsWith("'") && needsEscaping(text)) {
+    return text.slice(1);
+  }
+  return isDash(text) ? '' : text;
 }

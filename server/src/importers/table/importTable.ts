@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { toComparisonKey } from '../../domain/text.js';
 import { UsageError } from '../../errors.js';
 import type { ImportResult } from '../candidate.js';
@@ -34,6 +36,11 @@ function createRowFilter(
     );
 }
 
+/** Not an empty row, nor a copy of the header at the top of a printed page. */
+function isDataRow(cells: string[], { names }: TableHeader): boolean {
+  return cells.some(cell => cell.trim()) && !isDeepStrictEqual(cells, names);
+}
+
 export function importTable(
   { rows, header, format }: Table,
   filters: HeaderOption[],
@@ -42,8 +49,7 @@ export function importTable(
   assertRowCount(rows.length - header.rowIndex - 1);
   const matchesFilters = createRowFilter(header, filters);
   const dataRows = [...rows.entries()].filter(
-    ([index, cells]) =>
-      index > header.rowIndex && cells.some(cell => cell.trim()),
+    ([index, cells]) => index > header.rowIndex && isDataRow(cells, header),
   );
   const tableRows = dataRows
     .filter(([, cells]) => matchesFilters(cells))

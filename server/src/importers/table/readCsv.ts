@@ -1,10 +1,12 @@
 import { CsvError, parse, type Options } from 'csv-parse/sync';
 
 import { UsageError } from '../../errors.js';
+import { quoteValue } from '../candidate.js';
 import { MAX_ROW_COUNT } from '../limits.js';
 import { HEADER_SEARCH_ROW_COUNT, type HeaderMatcher } from './tableHeader.js';
 
 const DELIMITERS = [',', '\t', ';'];
+const CONTROL_CHARACTER_PATTERN = /(?=\p{ASCII})[^\P{Cc}\t\r\n]/u;
 
 const PARSER_OPTIONS = {
   bom: true,
@@ -12,6 +14,17 @@ const PARSER_OPTIONS = {
   relax_column_count: true,
   relax_quotes: true,
 } satisfies Options;
+
+/** A control character makes the decoder misread the encoding of a UTF-8 file. */
+function assertNoControlCharacter(text: string): void {
+  const match = CONTROL_CHARACTER_PATTERN.exec(text);
+  if (match) {
+    const lineNumber = text.slice(0, match.index).split('\n').length;
+    throw new UsageError(
+      `line ${lineNumber} has ${quoteValue(match[0])}; expected text without control or garbled characters, or an .xlsx file`,
+    );
+  }
+}
 
 /** Chooses the delimiter under which a row has the most known headers. */
 function chooseDelimiter(
@@ -35,6 +48,7 @@ export function readCsv(
   text: string,
   headerMatcher: HeaderMatcher,
 ): string[][] {
+  assertNoControlCharacter(text);
   const content = Buffer.from(text);
   try {
     return parse(content, {

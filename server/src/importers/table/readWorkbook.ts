@@ -7,8 +7,7 @@ import { getErrorMessage, UsageError } from '../../errors.js';
 import { quoteValue } from '../candidate.js';
 import { assertSheetCellCount, assertWorkbookSize } from '../limits.js';
 
-/** Excel's 和暦 format, which read-excel-file does not detect as a date. */
-const ERA_DATE_FORMAT = '[$-411]ggge"年"m"月"d"日";@';
+const ERA_FORMAT_PATTERN = /formatCode="((?:\[[^\]"]*\])?g{1,3}e[^"]*)"/;
 const FILLED_CELL_PATTERN = /<(?:\w+:)?c\s[^<>]*?\br="([A-Z]+)(\d+)"[^<>/]*>/g;
 
 /** read-excel-file allocates every cell up to the last filled row and column. */
@@ -26,19 +25,26 @@ function countSheetCells(sheetXml: string): number {
   return rowCount * columnCount;
 }
 
-/** fflate never inflates an entry past its declared size. */
-function assertWorkbookLimits(content: Uint8Array): void {
+/** Returns the XML of the sheets and the styles. */
+function unzipWorkbook(content: Uint8Array): string[] {
   let byteCount = 0;
-  const sheetFiles = unzipSync(content, {
+  const files = unzipSync(content, {
+    // fflate never inflates an entry past its declared size.
     filter({ name, originalSize }) {
       byteCount += originalSize;
       assertWorkbookSize(byteCount);
-      return name.includes('worksheets/');
+      return name.includes('worksheets/') || name.endsWith('styles.xml');
     },
   });
-  for (const sheetFile of Object.values(sheetFiles)) {
-    assertSheetCellCount(countSheetCells(strFromU8(sheetFile)));
-  }
+  return Object.values(files).map(file => strFromU8(file));
+}
+
+/** read-excel-file reads a 和暦 cell as a date only if told its exact format. */
+function findEraDateFormat(xmlFiles: string[]): string | undefined {
+  return xmlFiles
+    .map(xml => ERA_FORMAT_PATTERN.exec(xml)?.[1])
+    .find(Boolean)
+    ?.replaceAll('&quot;', '"');
 }
 
 /** Excel's wall-clock values arrive as UTC, and a time alone as a day in 1899. */
@@ -60,10 +66,11 @@ function formatCell(cell: Row[number]): string {
 
 async function readSheets(content: Uint8Array): Promise<Sheet[]> {
   try {
-    assertWorkbookLimits(content);
+    const xmlFiles = unzipWorkbook(content);
+    xmlFiles.forEach(xml => assertSheetCellCount(countSheetCells(xml)));
     return await readExcelFile(content, {
       trim: false,
-      dateFormat: ERA_DATE_FORMAT,
+      dateFormat: findEraDateFormat(xmlFiles),
     });
   } catch (error) {
     if (error instanceof UsageError) {

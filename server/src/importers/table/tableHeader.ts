@@ -86,7 +86,7 @@ export class HeaderMatcher {
     const names = rows[rowIndex];
     if (!names) {
       throw new UsageError(
-        `no header in the first ${HEADER_SEARCH_ROW_COUNT} rows; expected headers among ${this.listFields()}, or --column "<header>=<field>"`,
+        `no header in the first ${HEADER_SEARCH_ROW_COUNT} rows; expected headers among ${this.listFields()}. Name a column with --column "<header>=<field>", choose a sheet with --sheet, or save a garbled CSV file as .xlsx`,
       );
     }
     const indexesByField = this.indexColumns(names);

@@ -14,9 +14,6 @@ import {
 } from './tableFormat.js';
 import type { TableHeader } from './tableHeader.js';
 
-/** People type a dash for "no value". */
-const BLANK_PATTERN = /^[-ー]?$/;
-
 /** Reads one data row's cells by field name, and collects their errors. */
 export class TableRow {
   readonly errors: ItemError[] = [];
@@ -49,9 +46,7 @@ export class TableRow {
   /** Returns '' for a blank cell and for a column that the table lacks. */
   getText(field: string): string {
     const text = this.cells[this.getColumnIndex(field)] ?? '';
-    return BLANK_PATTERN.test(normalizeText(text))
-      ? ''
-      : unescapeCell(text.trimEnd());
+    return unescapeCell(text.trimEnd());
   }
 
   readCell<Value>(field: string, parser: CellParser<Value>): Value | undefined {

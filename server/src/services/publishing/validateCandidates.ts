@@ -66,7 +66,7 @@ function findCorruptText(value: unknown, path: string[] = []): FieldIssue[] {
     );
   }
   return typeof value === 'string' && CORRUPT_TEXT_PATTERN.test(value)
-    ? [{ path, message: 'expected text without NUL or undecodable characters' }]
+    ? [{ path, message: 'expected text without control or garbled characters' }]
     : [];
 }
 

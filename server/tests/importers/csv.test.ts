@@ -1,0 +1,192 @@
+import { truncate } from 'node:fs/promises';
+
+import Encoding from 'encoding-japanese';
+import { describe, expect, test } from 'vitest';
+
+import { useDatabase } from '../support/database.js';
+import { writeTemporaryFile } from '../support/files.js';
+import {
+  listStoredIds,
+  listStoredItems,
+  publishCsv,
+  publishPath,
+  publishRow,
+} from '../support/publishing.js';
+
+useDatabase();
+
+const TEXT = 'タイトル,本文\n健診①,髙橋\n';
+
+test.each([
+  ['UTF-8', TEXT],
+  ['UTF-8 with a BOM', `\uFEFF${TEXT}`],
+  ['UTF-16', Buffer.from(`\uFEFF${TEXT}`, 'utf16le')],
+  [
+    'CP932',
+    Buffer.from(
+      Encoding.convert(TEXT, { from: 'UNICODE', to: 'SJIS', type: 'array' }),
+    ),
+  ],
+  ['tabs', TEXT.replaceAll(',', '\t')],
+  ['semicolons', TEXT.replaceAll(',', ';')],
+  ['mixed line ends', TEXT.replace('\n', '\r\n')],
+  ['a title above the header', `お知らせ一覧; 4月\n\n${TEXT}`],
+  ['empty rows', TEXT.replaceAll('\n', '\n,\n\n')],
+  ['a repeated header', `${TEXT}タイトル,本文`],
+  [
+    'odd case, width and spaces in headers',
+    ' ＴＩＴＬＥ ,本\u3000文\n健診①,髙橋',
+  ],
+])('reads a file with %s', async (_title, content) => {
+  await publishPath('notices', await writeTemporaryFile('list.csv', content));
+  expect(await listStoredItems('notices')).toMatchObject([
+    { title: '健診①', body: '髙橋' },
+  ]);
+});
+
+test('publishes text as typed', async () => {
+  const cells = { title: 'ﾊﾟﾊﾟＡＢＣ（１）', body: '\u3000一行目\n二行目' };
+  expect(await publishRow('notices', cells)).toMatchObject(cells);
+});
+
+test('reads translations from _en and _英語 columns', async () => {
+  const notice = await publishRow('notices', {
+    title: '健診',
+    title_en: 'Checkup',
+    本文_英語: 'In April',
+  });
+  expect(notice?.translations).toEqual({
+    en: { title: 'Checkup', body: 'In April' },
+  });
+});
+
+test('reads lists of Japanese labels', async () => {
+  const cells = {
+    制度名: '手当',
+    目的: 'お金・相談',
+    年齢区分: '０歳、1〜2歳',
+    対象区: '北区,chuo',
+  };
+  expect(await publishRow('systems', cells)).toMatchObject({
+    purposes: ['money', 'consultation'],
+    ageBands: ['0', '1-2'],
+    wards: ['kita', 'chuo'],
+  });
+});
+
+test('a notice lasts through its expiry date', async () => {
+  const notice = await publishRow('notices', {
+    title: '健診',
+    公開日: '2027/4/1',
+    掲載終了日: '2027/4/2',
+  });
+  expect(notice?.expiresAt).toBe('2027-04-02T14:59:00.000Z');
+});
+
+test("an error names the spreadsheet's row, the column, the value and the form", async () => {
+  await expect(
+    publishCsv('notices', [
+      '一覧',
+      '',
+      'タイトル,公開日',
+      '"二\n行",2027/4/1',
+      '健診,未定',
+    ]),
+  ).rejects.toThrow(
+    'row 5 ("健診"), column "公開日", value "未定": expected an existing date with its year first',
+  );
+});
+
+test.each([
+  ['no header', ['a,b', '1,2'], 'no header in the first 30 rows'],
+  ['a missing column', ['本文', 'a'], 'missing columns: title or タイトル'],
+  [
+    'two columns for one field',
+    ['title,件名', 'a,b'],
+    'name the same field title',
+  ],
+  ['an unquoted delimiter', ['title,body', 'a,b,c'], 'expected 2 cells'],
+  [
+    'an unclosed quote',
+    ['title,body', 'a,"b', 'c,d'],
+    'invalid CSV from row 2',
+  ],
+  ['garbled text', ['title', '健診\v'], 'control or garbled characters'],
+])('refuses a file with %s', async (_title, lines, expectedMessage) => {
+  await expect(publishCsv('notices', lines)).rejects.toThrow(expectedMessage);
+});
+
+describe('--column', () => {
+  test("replaces the field's own column", async () => {
+    const column = [{ header: '見出し', value: 'title' }];
+    const notice = await publishRow(
+      'notices',
+      { 件名: '内部用', 見出し: '健診' },
+      { column },
+    );
+    expect(notice?.title).toBe('健診');
+  });
+
+  test('ignores a column when the field is empty', async () => {
+    const column = [{ header: '本文', value: '' }];
+    const { notes } = await publishCsv(
+      'notices',
+      ['件名,本文', '健診,内部用'],
+      { column },
+    );
+    expect(notes).toEqual(['Ignored columns: "本文"']);
+  });
+
+  test.each([
+    ['見出し', 'body', 'no column "見出し"'],
+    ['件名', 'heading', 'unknown field "heading"'],
+  ])('refuses %s=%s', async (header, value, expectedMessage) => {
+    await expect(
+      publishRow('notices', { 件名: '健診' }, { column: [{ header, value }] }),
+    ).rejects.toThrow(expectedMessage);
+  });
+});
+
+describe('--where', () => {
+  const LINES = [
+    'id,title,部署,状態',
+    'a,健診,保健,公開',
+    'b,入園,保育,公開',
+    'c,草稿,保育,下書き',
+    'd,,契約,公開',
+  ];
+
+  test('keeps rows that match one value of every column', async () => {
+    const where = [
+      { header: '部署', value: '保健' },
+      { header: '部署', value: '保育' },
+      { header: '状態', value: '公開' },
+    ];
+    await publishCsv('notices', LINES, { where });
+    expect(await listStoredIds('notices')).toEqual(['a', 'b']);
+  });
+
+  test('refuses a value that no row has', async () => {
+    await expect(
+      publishCsv('notices', LINES, {
+        where: [{ header: '部署', value: '保' }],
+      }),
+    ).rejects.toThrow('matches 0 of 4 rows');
+  });
+});
+
+describe('limits', () => {
+  test('refuses a file over 20 MB', async () => {
+    const filePath = await writeTemporaryFile('list.csv');
+    await truncate(filePath, 20 * 1024 * 1024 + 1);
+    await expect(publishPath('notices', filePath)).rejects.toThrow(
+      'limit of 20 MB',
+    );
+  });
+
+  test('refuses over 100,000 rows', async () => {
+    await expect(
+      publishCsv('notices', ['title', 'a\n'.repeat(100_001)]),
+    ).rejects.toThrow('limit of 100,000 rows');
+  });
+});
