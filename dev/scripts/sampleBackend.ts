@@ -6,11 +6,10 @@ import { toCityTime } from '../../src/domain/cityTime';
 import type { CalendarDate } from '../../src/types/common';
 import { buildSampleCity } from '../sampleContent/city/buildSampleCity';
 import { buildStreetGridOsm } from '../sampleContent/city/buildStreetGridOsm';
+import { CITY_UTC_OFFSET_MINUTES } from '../sampleContent/city/sampleFields';
 import { getErrorMessage, printLine, ROOT_DIRECTORY } from './script';
 import { runServerScript } from './serverScripts';
 import { createTemporaryDirectory } from './temporaryResources';
-
-const CITY_UTC_OFFSET_MINUTES = 9 * 60;
 
 export function getCityToday(): CalendarDate {
   return toCityTime(Date.now(), CITY_UTC_OFFSET_MINUTES).date;
