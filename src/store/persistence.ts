@@ -50,7 +50,7 @@ export function persistState<State extends object>(
     try {
       const text = await options.storage.getItem(key);
       if (text !== null) {
-        storedState = parseStoredState(key, text);
+        storedState = { ...storedState, ...parseStoredState(key, text) };
       }
     } catch (error) {
       isWritable = options.canOverwriteUnreadable;
