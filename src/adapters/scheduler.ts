@@ -9,10 +9,14 @@ import { Platform } from 'react-native';
 
 import type { LocalNotification, Scheduler } from '../ports/notifications';
 import type { Logger } from '../ports/system';
+import { LIGHT_COLORS } from '../theme/colors';
 import type { Timestamp } from '../types/common';
 import { observeNotificationPresses } from './notificationPresses';
 
-const ANDROID_ICON = { smallIcon: 'ic_notification', color: '#BE2F66' };
+const ANDROID_ICON = {
+  smallIcon: 'ic_notification',
+  color: LIGHT_COLORS.primary,
+};
 
 /** On Android, notifee renders the title and the body as HTML. */
 function escapeHtml(text: string): string {
