@@ -9,6 +9,7 @@ import {
   getYear,
   toCalendarDate,
   toLocalDate,
+  type DateRange,
 } from '../domain/calendarDate';
 import type { Gestation } from '../domain/gestation';
 import type {
@@ -29,6 +30,7 @@ const DATE_PATTERNS = {
     dayAndMonth: ['d MMMM', 'd MMMM yyyy'],
     full: ['d MMMM yyyy', 'd MMMM yyyy'],
     month: ['MMMM yyyy', 'MMMM yyyy'],
+    monthName: ['MMM', 'MMM'],
     weekday: ['EEE', 'EEE'],
   },
   ja: {
@@ -38,6 +40,7 @@ const DATE_PATTERNS = {
     dayAndMonth: ['M月d日', 'yyyy年M月d日'],
     full: ['yyyy年M月d日', 'yyyy年M月d日'],
     month: ['yyyy年M月', 'yyyy年M月'],
+    monthName: ['M月', 'M月'],
     weekday: ['E', 'E'],
   },
 } as const;
@@ -47,8 +50,17 @@ export type DateStyle = keyof typeof DATE_PATTERNS.en;
 export interface Formatters {
   /** Adds the year unless it is the current one. */
   formatDate(date: CalendarDate, style: DateStyle): string;
-  /** "Today", "Tomorrow" or "Yesterday"; otherwise like `formatDate`. */
-  formatRelativeDate(date: CalendarDate, style: DateStyle): string;
+  /** A range of one day reads as a single date. */
+  formatDateRange(range: DateRange, style: DateStyle): string;
+  /**
+   * "Today", "Tomorrow" or "Yesterday"; otherwise like `formatDate`.
+   * `referenceDate` defaults to the phone's date.
+   */
+  formatRelativeDate(
+    date: CalendarDate,
+    style: DateStyle,
+    referenceDate?: CalendarDate,
+  ): string;
   /** "Today, 12 January" or "3 December 2026". */
   formatFieldDate(date: CalendarDate): string;
   /** "today, 7:12" or "8 Jan, 7:12", in the phone's time zone. */
@@ -87,8 +99,15 @@ export function createFormatters(
   return {
     formatDate,
     formatTime,
-    formatRelativeDate(date, style) {
-      switch (countDaysBetween(today, date)) {
+    formatDateRange: ({ from, to }, style) =>
+      from === to
+        ? formatDate(from, style)
+        : t('common.range', {
+            from: formatDate(from, style),
+            to: formatDate(to, style),
+          }),
+    formatRelativeDate(date, style, referenceDate = today) {
+      switch (countDaysBetween(referenceDate, date)) {
         case -1:
           return t('common.dates.yesterday');
         case 0:

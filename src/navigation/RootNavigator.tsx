@@ -4,11 +4,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { usePreferenceFailureToast } from '../hooks/usePreferenceFailureToast';
+import { EventDetailScreen } from '../screens/events/EventDetailScreen';
 import { FirstLaunchScreen } from '../screens/launch/FirstLaunchScreen';
 import { BirthEditorScreen } from '../screens/profiles/BirthEditorScreen';
 import { ChildEditorScreen } from '../screens/profiles/ChildEditorScreen';
 import { PregnancyEditorScreen } from '../screens/profiles/PregnancyEditorScreen';
 import { ProfilesScreen } from '../screens/profiles/ProfilesScreen';
+import { SalonDetailScreen } from '../screens/salons/SalonDetailScreen';
 import { SystemDetailScreen } from '../screens/systems/SystemDetailScreen';
 import { UrgentHelpScreen } from '../screens/systems/UrgentHelpScreen';
 import { useAppSelector } from '../store/hooks';
@@ -50,6 +52,8 @@ export function RootNavigator(): ReactElement {
           />
           <Stack.Screen name="BirthEditor" component={BirthEditorScreen} />
           <Stack.Screen name="SystemDetail" component={SystemDetailScreen} />
+          <Stack.Screen name="EventDetail" component={EventDetailScreen} />
+          <Stack.Screen name="SalonDetail" component={SalonDetailScreen} />
           <Stack.Screen name="UrgentHelp" component={UrgentHelpScreen} />
         </Stack.Group>
       </Stack.Navigator>

@@ -25,6 +25,8 @@ export type RootStackParamList = {
   BirthEditor: undefined;
   UrgentHelp: undefined;
   SystemDetail: { systemId: string };
+  EventDetail: { eventId: string };
+  SalonDetail: { salonId: string };
 };
 
 export type ScreenProps<Name extends keyof RootStackParamList> =

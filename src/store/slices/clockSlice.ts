@@ -29,6 +29,7 @@ export const clockSlice = createSlice({
     selectNow: state => state.now,
     selectToday: state => state.today,
     selectCityTime: state => state.cityTime,
+    selectCityDate: state => state.cityTime.date,
     selectCityUtcOffsetMinutes: state => state.cityUtcOffsetMinutes,
   },
 });
@@ -38,5 +39,6 @@ export const {
   selectNow,
   selectToday,
   selectCityTime,
+  selectCityDate,
   selectCityUtcOffsetMinutes,
 } = clockSlice.selectors;

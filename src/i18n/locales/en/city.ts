@@ -6,4 +6,11 @@ export const city = {
     saved: 'Saved',
   },
   myChildren: 'My children',
+  monthCalendar: { previous: 'Previous month', next: 'Next month' },
+  deviceCalendar: {
+    added: 'In your calendar',
+    success: 'Added to your calendar.',
+    failure:
+      'Couldn’t add it. Check that this phone has a calendar you can edit.',
+  },
 };

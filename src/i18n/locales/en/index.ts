@@ -1,9 +1,11 @@
 import { city } from './city';
 import { common } from './common';
+import { events } from './events';
 import { home } from './home';
 import { launch } from './launch';
 import { map } from './map';
 import { profiles } from './profiles';
+import { salons } from './salons';
 import { saved } from './saved';
 import { systems } from './systems';
 import { urgentHelp } from './urgentHelp';
@@ -11,10 +13,12 @@ import { urgentHelp } from './urgentHelp';
 export const en = {
   city,
   common,
+  events,
   home,
   launch,
   map,
   profiles,
+  salons,
   saved,
   systems,
   urgentHelp,

@@ -6,4 +6,11 @@ export const city = {
     saved: 'お気に入り',
   },
   myChildren: 'うちの子向け',
+  monthCalendar: { previous: '前の月', next: '次の月' },
+  deviceCalendar: {
+    added: 'カレンダーに追加済み',
+    success: 'カレンダーに追加しました。',
+    failure:
+      '追加できませんでした。端末に編集できるカレンダーがあるかご確認ください。',
+  },
 };

@@ -2,10 +2,12 @@ import type { Translation } from '../../translation';
 import type { en } from '../en';
 import { city } from './city';
 import { common } from './common';
+import { events } from './events';
 import { home } from './home';
 import { launch } from './launch';
 import { map } from './map';
 import { profiles } from './profiles';
+import { salons } from './salons';
 import { saved } from './saved';
 import { systems } from './systems';
 import { urgentHelp } from './urgentHelp';
@@ -13,10 +15,12 @@ import { urgentHelp } from './urgentHelp';
 export const ja: Translation<typeof en> = {
   city,
   common,
+  events,
   home,
   launch,
   map,
   profiles,
+  salons,
   saved,
   systems,
   urgentHelp,

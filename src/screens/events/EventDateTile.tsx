@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { getDay } from '../../domain/calendarDate';
+import type { EventPeriod } from '../../domain/events';
+import { useFormatters } from '../../i18n/LocaleProvider';
+import { useAppSelector } from '../../store/hooks';
+import { selectCityDate } from '../../store/slices/clockSlice';
+import { RADIUS, SPACING } from '../../theme/metrics';
+import { useTheme } from '../../theme/theme';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
+
+/** Shows the first date on a cover, or the last date once the event is ongoing. */
+export function EventDateTile({
+  period,
+}: {
+  period: EventPeriod;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { formatDate, formatRelativeDate } = useFormatters();
+  const today = useAppSelector(selectCityDate);
+  const showsLastDate = period.firstDate < today && period.lastDate >= today;
+  const date = showsLastDate ? period.lastDate : period.firstDate;
+  // The cover has a fixed height, so the text grows less.
+  const scaleLimit = { maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };
+
+  return (
+    <View style={[styles.tile, { backgroundColor: colors.surface }]}>
+      <AppText
+        variant="badge"
+        color="primary"
+        style={styles.weekday}
+        {...scaleLimit}
+      >
+        {showsLastDate
+          ? t('events.until')
+          : formatRelativeDate(date, 'weekday', today)}
+      </AppText>
+      <AppText variant="title" style={styles.day} {...scaleLimit}>
+        {getDay(date)}
+      </AppText>
+      <AppText variant="badge" color="textSecondary" {...scaleLimit}>
+        {formatDate(date, 'monthName')}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    position: 'absolute',
+    top: SPACING.md,
+    left: SPACING.md,
+    alignItems: 'center',
+    minWidth: 54,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 6,
+    borderRadius: RADIUS.small,
+  },
+  weekday: { textTransform: 'uppercase' },
+  day: { marginVertical: -3 },
+});
