@@ -4,6 +4,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { usePreferenceFailureToast } from '../hooks/usePreferenceFailureToast';
+import { DiaryEntryEditorScreen } from '../screens/diary/editor/DiaryEntryEditorScreen';
+import { PregWeightEditorScreen } from '../screens/diary/editor/PregWeightEditorScreen';
+import { PhotoViewerScreen } from '../screens/diary/photos/PhotoViewerScreen';
 import { EventDetailScreen } from '../screens/events/EventDetailScreen';
 import { FirstLaunchScreen } from '../screens/launch/FirstLaunchScreen';
 import { BirthEditorScreen } from '../screens/profiles/BirthEditorScreen';
@@ -51,6 +54,15 @@ export function RootNavigator(): ReactElement {
             component={PregnancyEditorScreen}
           />
           <Stack.Screen name="BirthEditor" component={BirthEditorScreen} />
+          <Stack.Screen
+            name="DiaryEntryEditor"
+            component={DiaryEntryEditorScreen}
+          />
+          <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+          <Stack.Screen
+            name="PregWeightEditor"
+            component={PregWeightEditorScreen}
+          />
           <Stack.Screen name="SystemDetail" component={SystemDetailScreen} />
           <Stack.Screen name="EventDetail" component={EventDetailScreen} />
           <Stack.Screen name="SalonDetail" component={SalonDetailScreen} />

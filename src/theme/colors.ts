@@ -85,3 +85,6 @@ export const PROFILE_BANNER = {
   gradient: ['#BE2F66', '#CF3A72', '#FB9BB6'],
   text: '#FFFFFF',
 };
+
+/** Photos are viewed on black in both themes. */
+export const PHOTO_VIEWER = { background: '#000000', text: '#FFFFFF' };

@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
+import type { CalendarDate } from './common';
 import type { PlaceReference } from './map';
 
 export type CitySection = 'systems' | 'events' | 'salons' | 'saved';
@@ -23,6 +24,16 @@ export type RootStackParamList = {
   /** Edits the family's pregnancy, or adds one when there is none. */
   PregnancyEditor: undefined;
   BirthEditor: undefined;
+  /** Edits `entryId`, or adds an entry that starts with `date` and `text`. */
+  DiaryEntryEditor: {
+    childId: string;
+    entryId?: string;
+    date?: CalendarDate;
+    text?: string;
+  };
+  PhotoViewer: { fileNames: string[]; initialIndex: number; caption?: string };
+  /** Edits `weightId`, or adds a weight. */
+  PregWeightEditor: { profileId: string; weightId?: string };
   UrgentHelp: undefined;
   SystemDetail: { systemId: string };
   EventDetail: { eventId: string };

@@ -1,5 +1,6 @@
 import { city } from './city';
 import { common } from './common';
+import { diary } from './diary';
 import { events } from './events';
 import { home } from './home';
 import { launch } from './launch';
@@ -13,6 +14,7 @@ import { urgentHelp } from './urgentHelp';
 export const en = {
   city,
   common,
+  diary,
   events,
   home,
   launch,

@@ -2,6 +2,7 @@ import type { Translation } from '../../translation';
 import type { en } from '../en';
 import { city } from './city';
 import { common } from './common';
+import { diary } from './diary';
 import { events } from './events';
 import { home } from './home';
 import { launch } from './launch';
@@ -15,6 +16,7 @@ import { urgentHelp } from './urgentHelp';
 export const ja: Translation<typeof en> = {
   city,
   common,
+  diary,
   events,
   home,
   launch,

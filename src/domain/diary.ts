@@ -1,0 +1,52 @@
+import type { DiaryEntry, DiaryEntryType } from '../types/records';
+import { sortBy } from './collections';
+import { createSearch } from './search';
+
+export const MAX_ENTRY_TEXT_LENGTH = 1000;
+export const MAX_ENTRY_PHOTO_COUNT = 4;
+
+export interface EntryFilters {
+  keyword: string;
+  /** Null keeps every type. */
+  type: DiaryEntryType | null;
+}
+
+export const DEFAULT_ENTRY_FILTERS: EntryFilters = { keyword: '', type: null };
+
+const searchEntries = createSearch<DiaryEntry>(entry => [entry.text]);
+
+export function filterEntries(
+  entries: readonly DiaryEntry[],
+  { keyword, type }: EntryFilters,
+): readonly DiaryEntry[] {
+  return searchEntries(
+    type ? entries.filter(entry => entry.type === type) : entries,
+    keyword,
+  );
+}
+
+/** Ids sort by creation time, so an edit does not reorder the records of one date. */
+export function sortNewestFirst<Item extends Pick<DiaryEntry, 'id' | 'date'>>(
+  records: readonly Item[],
+): Item[] {
+  return sortBy(records, record => record.date + record.id, 'descending');
+}
+
+/** True when `entry` is in another month than the entry listed before it. */
+export function isMonthGroupStart(
+  entry: DiaryEntry,
+  precedingEntry: DiaryEntry | undefined,
+): boolean {
+  return entry.date.slice(0, 7) !== precedingEntry?.date.slice(0, 7);
+}
+
+export function hasEntryContent(
+  entry: Pick<DiaryEntry, 'text' | 'photoUris' | 'heightCm' | 'weightKg'>,
+): boolean {
+  return (
+    entry.text !== '' ||
+    entry.photoUris.length > 0 ||
+    entry.heightCm !== undefined ||
+    entry.weightKg !== undefined
+  );
+}

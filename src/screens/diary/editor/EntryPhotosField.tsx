@@ -1,0 +1,159 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Field } from '../../../components/form/Field';
+import { Icon } from '../../../components/Icon';
+import { PhotoFailureBanner } from '../../../components/PhotoFailureBanner';
+import { Touchable } from '../../../components/Touchable';
+import { MAX_ENTRY_PHOTO_COUNT } from '../../../domain/diary';
+import type { PhotoImport } from '../../../hooks/usePhotoImport';
+import type { PhotoSource } from '../../../ports/photos';
+import {
+  MIN_TOUCH_SIZE,
+  RADIUS,
+  SHADOWS,
+  SPACING,
+} from '../../../theme/metrics';
+import { useTheme } from '../../../theme/theme';
+import { PHOTO_SOURCE_BUTTONS } from '../../shared/photoSourceButtons';
+import { PhotoButton } from '../photos/PhotoButton';
+import type { EntryControl } from './useEntrySchema';
+
+interface RemovePhotoButtonProps {
+  position: number;
+  onPress: () => void;
+}
+
+function RemovePhotoButton({
+  position,
+  onPress,
+}: RemovePhotoButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      aria-label={t('diary.photos.remove', { position })}
+      onPress={onPress}
+      style={styles.removeTarget}
+    >
+      <View style={[styles.removeIcon, { backgroundColor: colors.surface }]}>
+        <Icon name="close" size={16} />
+      </View>
+    </Touchable>
+  );
+}
+
+interface EntryPhotosFieldProps {
+  control: EntryControl;
+  photoImport: PhotoImport;
+}
+
+export function EntryPhotosField({
+  control,
+  photoImport: { importPhotos, isImporting, failure },
+}: EntryPhotosFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { field } = useController({ control, name: 'photoUris' });
+  const fileNames = field.value;
+  const remainingCount = MAX_ENTRY_PHOTO_COUNT - fileNames.length;
+  const outlinedTileStyle = [
+    styles.tile,
+    styles.outlined,
+    { backgroundColor: colors.surface, borderColor: colors.decorative },
+  ];
+
+  async function addPhotos(source: PhotoSource): Promise<void> {
+    const importedFileNames = await importPhotos(source, remainingCount);
+    field.onChange([...fileNames, ...importedFileNames]);
+  }
+
+  function removePhoto(fileName: string): void {
+    field.onChange(fileNames.filter(other => other !== fileName));
+  }
+
+  return (
+    <Field
+      label={t('diary.photos.label', {
+        photoCount: fileNames.length,
+        maxCount: MAX_ENTRY_PHOTO_COUNT,
+      })}
+    >
+      <View style={styles.grid}>
+        {fileNames.map((fileName, index) => (
+          <View key={fileName} style={styles.cell}>
+            <PhotoButton
+              fileName={fileName}
+              fileNames={fileNames}
+              style={styles.tile}
+            />
+            {!isImporting && (
+              <RemovePhotoButton
+                position={index + 1}
+                onPress={() => removePhoto(fileName)}
+              />
+            )}
+          </View>
+        ))}
+        {isImporting && (
+          <View style={styles.cell}>
+            <View style={outlinedTileStyle}>
+              <ActivityIndicator
+                aria-label={t('diary.photos.importing')}
+                color={colors.primary}
+              />
+            </View>
+          </View>
+        )}
+        {!isImporting &&
+          remainingCount > 0 &&
+          PHOTO_SOURCE_BUTTONS.map(({ source, icon }) => (
+            <View key={source} style={[styles.cell, styles.sourceCell]}>
+              <Touchable
+                onPress={() => addPhotos(source)}
+                style={outlinedTileStyle}
+              >
+                <Icon name={icon} size={24} color={colors.primary} />
+                <AppText variant="bodySmall" color="primary">
+                  {t(`common.photoSources.${source}`)}
+                </AppText>
+              </Touchable>
+            </View>
+          ))}
+      </View>
+      {failure && <PhotoFailureBanner failure={failure} />}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
+  cell: { minWidth: '33.3%', padding: SPACING.xs },
+  sourceCell: { flexGrow: 1 },
+  tile: { minHeight: 84 },
+  outlined: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: SPACING.sm,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderRadius: RADIUS.small,
+  },
+  removeTarget: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  removeIcon: {
+    padding: SPACING.xs,
+    borderRadius: RADIUS.full,
+    boxShadow: SHADOWS.floating,
+  },
+});

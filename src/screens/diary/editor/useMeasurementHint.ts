@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Measurement } from '../../../domain/growth';
+import { useFormatters } from '../../../i18n/LocaleProvider';
+import type { Measure } from '../../../types/feed';
+import { formatMeasurement } from '../measurementText';
+
+/** "Last: 63.1 cm, 8 Jan". */
+export function useMeasurementHint(
+  previousMeasurement: Measurement | undefined,
+  measure: Measure,
+): string | undefined {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  return (
+    previousMeasurement &&
+    t('diary.editor.lastMeasurement', {
+      value: formatMeasurement(previousMeasurement.value, measure),
+      date: formatDate(previousMeasurement.date, 'short'),
+    })
+  );
+}
