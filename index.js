@@ -6,8 +6,10 @@ import { createElement } from 'react';
 import { AppRegistry } from 'react-native';
 
 import { name as appName } from './app.json';
+import { registerBackgroundTask } from './src/adapters/backgroundFetch';
 import { createNativeDependencies } from './src/adapters/createNativeDependencies';
 import { App } from './src/App';
+import { runBackgroundTask } from './src/store/sharedRuntime';
 
 // Created while the bundle loads, because a background launch mounts no component.
 const dependencies = createNativeDependencies();
@@ -17,3 +19,7 @@ function Root() {
 }
 
 AppRegistry.registerComponent(appName, () => Root);
+registerBackgroundTask(
+  () => runBackgroundTask(dependencies),
+  dependencies.logger,
+);

@@ -8,8 +8,10 @@ import type { Clock } from '../../src/ports/system';
 import { createEmitter } from './createEmitter';
 
 export interface FakeScheduler extends Scheduler {
+  /** A notification moves to `shown` at the first clock tick from its `fireAt`. */
   pending: Map<string, ScheduledNotification>;
   shown: LocalNotification[];
+  /** Before the app has started, the tap is reported once it subscribes. */
   pressNotification(data: NotificationData): void;
 }
 
@@ -17,6 +19,17 @@ export function createFakeScheduler(clock: Clock): FakeScheduler {
   const pending = new Map<string, ScheduledNotification>();
   const shown: LocalNotification[] = [];
   const presses = createEmitter<NotificationData>();
+  let unreportedPress: NotificationData | null = null;
+
+  clock.onMinute(() => {
+    for (const notification of pending.values()) {
+      if (notification.fireAt <= clock.getNow()) {
+        pending.delete(notification.id);
+        shown.push(notification);
+      }
+    }
+  });
+
   return {
     pending,
     shown,
@@ -37,7 +50,19 @@ export function createFakeScheduler(clock: Clock): FakeScheduler {
       pending.clear();
       shown.length = 0;
     },
-    onPress: presses.addListener,
-    pressNotification: presses.emitValue,
+    onPress(listener) {
+      function reportPress(data: NotificationData): void {
+        unreportedPress = null;
+        listener(data);
+      }
+      if (unreportedPress) {
+        reportPress(unreportedPress);
+      }
+      return presses.addListener(reportPress);
+    },
+    pressNotification(data) {
+      unreportedPress = data;
+      presses.emitValue(data);
+    },
   };
 }

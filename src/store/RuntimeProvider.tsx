@@ -10,7 +10,8 @@ import {
 import { Provider } from 'react-redux';
 
 import { useDependencies } from '../ports/dependencies';
-import { startRuntime, type Runtime } from './runtime';
+import type { Runtime } from './runtime';
+import { acquireRuntime, releaseRuntime } from './sharedRuntime';
 
 /**
  * Stops the store, runs `task` while nothing else writes, and starts a new store
@@ -35,10 +36,9 @@ export function RuntimeProvider({
   const [restartCount, setRestartCount] = useState(0);
 
   useEffect(() => {
-    const startedRuntime = startRuntime(dependencies);
-    setRuntime(startedRuntime);
+    setRuntime(acquireRuntime(dependencies));
     return () => {
-      startedRuntime.stopRuntime();
+      releaseRuntime(dependencies);
     };
   }, [dependencies, restartCount]);
 

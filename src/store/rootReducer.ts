@@ -10,8 +10,10 @@ import { clockSlice } from './slices/clockSlice';
 import { deviceSlice } from './slices/deviceSlice';
 import { createDatasetReducer, type FeedState } from './slices/feedSlice';
 import { filtersSlice } from './slices/filtersSlice';
+import { inboxSlice } from './slices/inboxSlice';
 import { knownWardsSlice } from './slices/knownWardsSlice';
 import { reduceRecords } from './slices/recordsSlice';
+import { remindersSlice } from './slices/remindersSlice';
 import { settingsSlice } from './slices/settingsSlice';
 import { storageSlice } from './slices/storageSlice';
 import { lastSyncedAtSlice, syncRequestsSlice } from './slices/syncSlice';
@@ -29,6 +31,8 @@ const MEMORY_REDUCERS = {
 /** One key each in the preferences database. */
 const PREFERENCE_REDUCERS = {
   filters: filtersSlice.reducer,
+  inbox: inboxSlice.reducer,
+  reminders: remindersSlice.reducer,
   settings: settingsSlice.reducer,
   usage: usageSlice.reducer,
 };

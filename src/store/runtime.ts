@@ -1,8 +1,14 @@
 import { persistStore } from 'redux-persist';
 
 import type { AppDependencies } from '../ports/dependencies';
+import { createTaskQueue } from '../services/taskQueue';
 import type { Unsubscribe } from '../types/common';
+import { DATASETS, type Dataset } from '../types/feed';
 import { createAppStore } from './createAppStore';
+import { startCancellationListener } from './listeners/cancellationListener';
+import { pollNotices, startNoticeListener } from './listeners/noticeListener';
+import { waitForState, type ListenerContext } from './listeners/observeState';
+import { startReminderListener } from './listeners/reminderListener';
 import { networkChanged } from './slices/deviceSlice';
 import { selectStorageStatus } from './slices/storageSlice';
 import { readClock, readDeviceLanguage } from './thunks/deviceThunks';
@@ -17,16 +23,21 @@ import type { AppStore } from './types';
 /** A store that is connected to storage, the clock and the network. */
 export interface Runtime {
   store: AppStore;
-  /** Finishes pending writes. Afterwards the store writes nothing more. */
+  /** Waits for the stored state first. */
+  syncDatasets(datasets: readonly Dataset[]): Promise<void>;
+  /** Polls the notices, and resolves once alerts and reminders are applied and stored. */
+  refreshNotifications(): Promise<void>;
+  /**
+   * Finishes pending writes, and a reminder rebuild or subscription change in
+   * flight. Afterwards the store writes and schedules nothing more.
+   */
   stopRuntime(): Promise<void>;
 }
 
 /** Starts the work that needs the stored state, and returns its subscriptions. */
-function startListeners(
-  { dispatch }: AppStore,
-  dependencies: AppDependencies,
-): Unsubscribe[] {
-  dispatch(syncFeed());
+function startListeners(context: ListenerContext): Unsubscribe[] {
+  const { dependencies } = context;
+  const { dispatch } = context.store;
   return [
     dependencies.clock.onMinute(() => dispatch(readClock())),
     dependencies.appLifecycle.onForeground(() => {
@@ -40,29 +51,63 @@ function startListeners(
         dispatch(syncFailedDatasets());
       }
     }),
+    ...startNoticeListener(context),
+    ...startReminderListener(context),
+    startCancellationListener(context),
   ];
 }
 
-export function startRuntime(dependencies: AppDependencies): Runtime {
+export function startRuntime(
+  dependencies: AppDependencies,
+  launchDatasets: readonly Dataset[] = DATASETS,
+): Runtime {
   const store = createAppStore(dependencies);
+  const queue = createTaskQueue(dependencies.logger);
+  const context = { store, dependencies, queue };
   store.dispatch(readClock());
   store.dispatch(readDeviceLanguage());
 
   let isStopped = false;
   let subscriptions: Unsubscribe[] = [];
 
-  const persistor = persistStore(store, null, async () => {
-    await store.dispatch(loadRecords());
-    if (!isStopped && selectStorageStatus(store.getState()) === 'ready') {
-      subscriptions = startListeners(store, dependencies);
+  function isRunning(): boolean {
+    return !isStopped && selectStorageStatus(store.getState()) === 'ready';
+  }
+
+  const persistor = persistStore(store, null, () =>
+    store.dispatch(loadRecords()),
+  );
+  const startup = waitForState(
+    store,
+    state => selectStorageStatus(state) !== 'loading',
+  ).then(() => {
+    if (isRunning()) {
+      store.dispatch(syncFeed(launchDatasets));
+      subscriptions = startListeners(context);
     }
   });
 
   return {
     store,
+    async syncDatasets(datasets) {
+      await startup;
+      if (isRunning()) {
+        await store.dispatch(syncFeed(datasets));
+      }
+    },
+    async refreshNotifications() {
+      await startup;
+      if (isRunning()) {
+        store.dispatch(readClock());
+        await pollNotices(context);
+        // redux-persist writes on a timer, which a suspended app never runs.
+        await persistor.flush();
+      }
+    },
     async stopRuntime() {
       isStopped = true;
       subscriptions.splice(0).forEach(unsubscribe => unsubscribe());
+      await queue.waitUntilIdle();
       persistor.pause();
       await persistor.flush();
     },

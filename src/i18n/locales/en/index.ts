@@ -5,6 +5,7 @@ import { events } from './events';
 import { home } from './home';
 import { launch } from './launch';
 import { map } from './map';
+import { notifications } from './notifications';
 import { profiles } from './profiles';
 import { salons } from './salons';
 import { saved } from './saved';
@@ -19,6 +20,7 @@ export const en = {
   home,
   launch,
   map,
+  notifications,
   profiles,
   salons,
   saved,

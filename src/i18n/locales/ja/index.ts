@@ -7,6 +7,7 @@ import { events } from './events';
 import { home } from './home';
 import { launch } from './launch';
 import { map } from './map';
+import { notifications } from './notifications';
 import { profiles } from './profiles';
 import { salons } from './salons';
 import { saved } from './saved';
@@ -21,6 +22,7 @@ export const ja: Translation<typeof en> = {
   home,
   launch,
   map,
+  notifications,
   profiles,
   salons,
   saved,
