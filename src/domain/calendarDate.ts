@@ -67,3 +67,15 @@ export function countDaysBetween(from: CalendarDate, to: CalendarDate): number {
 export function getWeekEnd(date: CalendarDate): CalendarDate {
   return toCalendarDate(endOfISOWeek(toLocalDate(date)));
 }
+
+/** Returns the first and last day of the month of `date`. */
+export function getMonthRange(date: CalendarDate): DateRange {
+  const from = addDays(date, 1 - getDay(date));
+  return { from, to: addDays(addMonths(from, 1), -1) };
+}
+
+export function listDates({ from, to }: DateRange): CalendarDate[] {
+  return Array.from({ length: countDaysBetween(from, to) + 1 }, (_, index) =>
+    addDays(from, index),
+  );
+}

@@ -31,6 +31,16 @@ export const DEFAULT_EVENT_FILTERS: EventFilters = {
   isForMyChildren: false,
 };
 
+/** This week's events in the family's wards, for its age bands. */
+export function buildFamilyEventFilters(family: Family): EventFilters {
+  return {
+    dates: 'thisWeek',
+    types: [],
+    wards: family.wards,
+    isForMyChildren: family.ageBands.length > 0,
+  };
+}
+
 /** When an event runs, in city time. */
 export interface EventPeriod {
   firstDate: CalendarDate;
@@ -86,6 +96,10 @@ export function filterEvents(
       (!filters.isForMyChildren ||
         matchesSelection(event.ageBands, family.ageBands)),
   );
+}
+
+export function isEventOnDate(event: DatedEvent, date: CalendarDate): boolean {
+  return event.firstDate <= date && date <= event.lastDate;
 }
 
 /** Keeps the events that overlap `range`. */

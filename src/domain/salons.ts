@@ -3,6 +3,7 @@ import type { Coordinate, Salon, Session, SessionStatus } from '../types/feed';
 import { addDays } from './calendarDate';
 import type { CityTime } from './cityTime';
 import { sortBy } from './collections';
+import type { Family } from './family';
 import { getDistanceMeters } from './geo';
 import { matchesSelection } from './targeting';
 
@@ -22,6 +23,11 @@ export const DEFAULT_SALON_FILTERS: SalonFilters = {
   date: null,
   isOpenToday: false,
 };
+
+/** The salons that are still open today in the family's wards. */
+export function buildFamilySalonFilters(family: Family): SalonFilters {
+  return { wards: family.wards, date: null, isOpenToday: true };
+}
 
 /** The feed's status, advanced by the clock. `open` is a scheduled session in progress. */
 export type SessionState = SessionStatus | 'open';

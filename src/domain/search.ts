@@ -4,10 +4,10 @@ const REGEXP_SYNTAX_PATTERN = /[.*+?^${}()|[\]\\]/g;
 /** A character with the combining or half-width voicing marks that follow it. */
 const CHARACTER_PATTERN = /[^][\u0300-\u036F\u3099-\u309A\uFF9E-\uFF9F]*/gu;
 
-export type Search<Item> = (
-  items: readonly Item[],
+export type Search<Item> = <Subtype extends Item>(
+  items: readonly Subtype[],
   keyword: string,
-) => readonly Item[];
+) => readonly Subtype[];
 
 export interface TextSegment {
   text: string;

@@ -1,12 +1,18 @@
 import type { Scene } from '../scene';
+import { EVENT_SCENES } from './eventScenes';
 import { HOME_SCENES } from './homeScenes';
 import { LAUNCH_SCENES } from './launchScenes';
 import { PROFILE_SCENES } from './profileScenes';
+import { SALON_SCENES } from './salonScenes';
 import { SYSTEM_SCENES } from './systemScenes';
+import { TODAY_SCENES } from './todayScenes';
 
 export const SCENES: Scene[] = [
   ...LAUNCH_SCENES,
   ...HOME_SCENES,
   ...PROFILE_SCENES,
   ...SYSTEM_SCENES,
+  ...EVENT_SCENES,
+  ...SALON_SCENES,
+  ...TODAY_SCENES,
 ];

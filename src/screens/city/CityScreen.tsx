@@ -3,8 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../components/layout/Screen';
 import { PictureTabs } from '../../components/PictureTabs';
+import { useAppSelector } from '../../store/hooks';
+import { selectFilterReplacementCount } from '../../store/slices/filtersSlice';
 import type { IllustrationName } from '../../theme/illustrations';
 import type { CitySection, TabScreenProps } from '../../types/navigation';
+import { EventList } from '../events/EventList';
+import { SalonList } from '../salons/SalonList';
 import { SystemList } from '../systems/SystemList';
 
 interface Section {
@@ -15,6 +19,8 @@ interface Section {
 
 const SECTIONS: [Section, ...Section[]] = [
   { value: 'systems', illustration: 'handshake', List: SystemList },
+  { value: 'events', illustration: 'balloon', List: EventList },
+  { value: 'salons', illustration: 'teddyBear', List: SalonList },
 ];
 
 export function CityScreen({
@@ -22,6 +28,7 @@ export function CityScreen({
   route,
 }: TabScreenProps<'City'>): ReactElement {
   const { t } = useTranslation();
+  const filterReplacementCount = useAppSelector(selectFilterReplacementCount);
   const { value, List } =
     SECTIONS.find(section => section.value === route.params?.section) ??
     SECTIONS[0];
@@ -35,7 +42,7 @@ export function CityScreen({
         value={value}
         onChange={section => navigation.setParams({ section })}
       />
-      <List />
+      <List key={filterReplacementCount} />
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ import { BirthSuggestion } from './BirthSuggestion';
 import { HomeHeader } from './HomeHeader';
 import { ProfileBanners } from './ProfileBanners';
 import { Shortcuts } from './Shortcuts';
+import { OpenSalonsSection, WeekEventsSection } from './TodaySections';
 import { UnreadableRecordsBanner } from './UnreadableRecordsBanner';
 
 export function HomeScreen(): ReactElement {
@@ -24,6 +25,8 @@ export function HomeScreen(): ReactElement {
         <BirthSuggestion />
         <AreaTiles />
         <Shortcuts />
+        <OpenSalonsSection />
+        <WeekEventsSection />
       </ScrollContent>
     </Screen>
   );

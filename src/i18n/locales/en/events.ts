@@ -24,8 +24,8 @@ export const events = {
   rangeHint: 'Or tap a first and a last day.',
   views: { list: 'List', calendar: 'Calendar' },
   ongoing: 'Ongoing',
-  ongoingCount_one: '{{count}} event that has already started',
-  ongoingCount_other: '{{count}} events that have already started',
+  upcoming: 'Upcoming',
+  hasEvents: 'has events',
   until: 'Until',
   allDay: 'All day',
   ended: 'Ended',
@@ -43,9 +43,9 @@ export const events = {
     message: 'The city hasn’t published any yet. Pull down to check again.',
   },
   emptyDay: 'Nothing on this day. Days with a dot have events.',
-  thisWeek: {
+  home: {
     title: 'Events this week',
     empty: 'Nothing more this week',
-    browse: 'See what’s on later',
+    seeLater: 'See what’s on later',
   },
 };

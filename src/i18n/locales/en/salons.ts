@@ -26,9 +26,9 @@ export const salons = {
     'No sessions have been announced yet. Please check again later.',
   addSession: 'Add {{session}} to device calendar',
   addNextSession: 'Add next session to calendar',
-  today: {
+  home: {
     title: 'Salons open today',
     empty: 'No more sessions today',
-    browse: 'See the next sessions',
+    seeLater: 'See the next sessions',
   },
 };

@@ -23,7 +23,8 @@ export const events = {
   rangeHint: '開始日と終了日をタップしても選べます。',
   views: { list: 'リスト', calendar: 'カレンダー' },
   ongoing: '開催中',
-  ongoingCount_other: 'すでに始まっているイベント{{count}}件',
+  upcoming: 'これから始まるイベント',
+  hasEvents: 'イベントあり',
   until: '最終日',
   allDay: '終日',
   ended: '終了',
@@ -41,9 +42,9 @@ export const events = {
       '市が公開すると、ここに表示されます。画面を下に引くと更新できます。',
   },
   emptyDay: 'この日のイベントはありません。印のある日を選んでみてください。',
-  thisWeek: {
+  home: {
     title: '今週のイベント',
     empty: '今週の予定はもうありません',
-    browse: 'この先のイベントを見る',
+    seeLater: 'この先のイベントを見る',
   },
 };

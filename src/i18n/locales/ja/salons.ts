@@ -25,9 +25,9 @@ export const salons = {
   emptySchedule: '開催日はまだ決まっていません。日をおいてご確認ください。',
   addSession: '{{session}}をカレンダーに追加',
   addNextSession: '直近の回をカレンダーに追加',
-  today: {
+  home: {
     title: '今日行けるサロン',
     empty: '今日の開催はもうありません',
-    browse: '次の開催日を見る',
+    seeLater: '次の開催日を見る',
   },
 };

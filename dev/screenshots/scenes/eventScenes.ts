@@ -1,0 +1,87 @@
+import { addDays } from '../../../src/domain/calendarDate';
+import type { Scene, SceneContext } from '../scene';
+import { openCitySection, pickCalendarDate } from './cityActions';
+import { buildListStateScenes } from './listStateScenes';
+
+const query = { scenario: 'family' } as const;
+
+function openEvents(context: SceneContext): Promise<void> {
+  return openCitySection(context, 'events');
+}
+
+async function openDatesSheet(context: SceneContext): Promise<void> {
+  await openEvents(context);
+  await context.pressControl('button', `${context.t('events.dates')}:`);
+}
+
+async function expandOngoingGroup(context: SceneContext): Promise<void> {
+  await openEvents(context);
+  await context.pressControl('button', context.t('events.ongoing'));
+}
+
+async function openCalendar(context: SceneContext): Promise<void> {
+  await openEvents(context);
+  await context.pressControl('button', context.t('events.views.calendar'));
+}
+
+async function openBookableEvent(context: SceneContext): Promise<void> {
+  await openEvents(context);
+  await context.pressControl('button', context.t('events.bookingBadge'));
+}
+
+async function addEventToCalendar(context: SceneContext): Promise<void> {
+  await openBookableEvent(context);
+  await context.pressControl('button', context.t('events.addToCalendar'));
+}
+
+export const EVENT_SCENES: Scene[] = [
+  ...buildListStateScenes('events', 'events', openEvents),
+  { name: 'events-ongoing', query, prepareScreen: expandOngoingGroup },
+  { name: 'events-dates-sheet', query, prepareScreen: openDatesSheet },
+  {
+    name: 'events-custom-range',
+    query,
+    async prepareScreen(context) {
+      await openDatesSheet(context);
+      await pickCalendarDate(context, addDays(context.today, 3));
+      await pickCalendarDate(context, addDays(context.today, 12));
+      await context.pressControl('button', context.t('common.done'));
+    },
+  },
+  {
+    name: 'events-no-match',
+    query,
+    async prepareScreen(context) {
+      await openEvents(context);
+      await context.page.getByRole('searchbox').fill('zeppelin');
+    },
+  },
+  { name: 'events-calendar', query, prepareScreen: openCalendar },
+  {
+    name: 'events-calendar-empty-day',
+    query,
+    async prepareScreen(context) {
+      const { pressControl, t } = context;
+      await openCalendar(context);
+      await pressControl('button', t('events.type'));
+      await pressControl('checkbox', t('events.types.consultation'));
+      await pressControl('button', t('common.done'));
+    },
+  },
+  { name: 'events-detail', query, prepareScreen: openBookableEvent },
+  {
+    name: 'events-detail-all-day',
+    query,
+    async prepareScreen(context) {
+      await expandOngoingGroup(context);
+      await context.pressControl('button', context.t('events.until'));
+      await context.scrollContent(2000);
+    },
+  },
+  { name: 'events-detail-added', query, prepareScreen: addEventToCalendar },
+  {
+    name: 'events-detail-calendar-denied',
+    query: { ...query, deny: 'calendar' },
+    prepareScreen: addEventToCalendar,
+  },
+];

@@ -1,0 +1,154 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { CardList } from '../../components/layout/CardList';
+import { SectionHeader } from '../../components/Section';
+import { DEFAULT_EVENT_FILTERS, type DatedEvent } from '../../domain/events';
+import { useFeedStatus } from '../../hooks/useFeedStatus';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectEventFilters } from '../../store/selectors/eventSelectors';
+import { selectEvents } from '../../store/selectors/feedSelectors';
+import { selectCityDate } from '../../store/slices/clockSlice';
+import {
+  eventFiltersChanged,
+  selectEventView,
+} from '../../store/slices/filtersSlice';
+import { ListControls, ResultCount } from '../city/ListControls';
+import { ListPlaceholder } from '../city/ListPlaceholder';
+import { EventCalendar } from './EventCalendar';
+import { EventCard } from './EventCard';
+import { EventFilterChips } from './EventFilterChips';
+import { EventViewButton } from './EventViewButton';
+import { OngoingToggle } from './OngoingToggle';
+import { useEventResults } from './useEventResults';
+
+type Row = DatedEvent | 'ongoingToggle' | 'upcomingHeading';
+
+function buildRows(
+  ongoing: DatedEvent[],
+  upcoming: DatedEvent[],
+  isOngoingExpanded: boolean,
+): Row[] {
+  if (ongoing.length === 0) {
+    return upcoming;
+  }
+  if (!isOngoingExpanded) {
+    return ['ongoingToggle', ...upcoming];
+  }
+  return upcoming.length === 0
+    ? ['ongoingToggle', ...ongoing]
+    : ['ongoingToggle', ...ongoing, 'upcomingHeading', ...upcoming];
+}
+
+export function EventList(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const feedStatus = useFeedStatus(['events']);
+  const filters = useAppSelector(selectEventFilters);
+  const view = useAppSelector(selectEventView);
+  const today = useAppSelector(selectCityDate);
+  const isDatasetEmpty = useAppSelector(
+    state => selectEvents(state).length === 0,
+  );
+  const [keyword, setKeyword] = useState('');
+  const [pickedDate, setPickedDate] = useState(today);
+  const [isOngoingExpanded, setIsOngoingExpanded] = useState(false);
+
+  const selectedDate = pickedDate < today ? today : pickedDate;
+  const { matches, ongoing, upcoming } = useEventResults(
+    keyword,
+    view === 'calendar' ? selectedDate : null,
+  );
+  const showsCalendar = view === 'calendar' && matches.length > 0;
+
+  function clearFilters(): void {
+    setKeyword('');
+    dispatch(eventFiltersChanged(DEFAULT_EVENT_FILTERS));
+  }
+
+  function renderRow({ item: row }: { item: Row }): ReactElement {
+    switch (row) {
+      case 'ongoingToggle':
+        return (
+          <OngoingToggle
+            eventCount={ongoing.length}
+            isExpanded={isOngoingExpanded}
+            onPress={() => setIsOngoingExpanded(!isOngoingExpanded)}
+          />
+        );
+      case 'upcomingHeading':
+        return <SectionHeader title={t('events.upcoming')} />;
+      default:
+        return <EventCard event={row} />;
+    }
+  }
+
+  return (
+    <>
+      <ListControls
+        feedStatus={feedStatus}
+        searchLabel={t('events.search')}
+        keyword={keyword}
+        onKeywordChange={setKeyword}
+      >
+        <EventFilterChips
+          filters={filters}
+          hasDatesChip={view === 'list'}
+          onChange={changes => dispatch(eventFiltersChanged(changes))}
+        />
+      </ListControls>
+      <CardList
+        data={buildRows(ongoing, upcoming, isOngoingExpanded)}
+        keyExtractor={row =>
+          typeof row === 'string' ? row : `event:${row.id}`
+        }
+        getItemType={row => (typeof row === 'string' ? row : 'event')}
+        renderItem={renderRow}
+        feedStatus={feedStatus}
+        queryKey={JSON.stringify([filters, keyword, view])}
+        ListHeaderComponent={
+          <>
+            {!isDatasetEmpty && (
+              <ResultCount
+                text={t('events.count', {
+                  count: ongoing.length + upcoming.length,
+                })}
+              >
+                <EventViewButton />
+              </ResultCount>
+            )}
+            {showsCalendar && (
+              <EventCalendar
+                events={matches}
+                today={today}
+                selectedDate={selectedDate}
+                onPickDate={setPickedDate}
+              />
+            )}
+          </>
+        }
+        ListEmptyComponent={
+          showsCalendar ? (
+            <Card>
+              <AppText color="textSecondary">{t('events.emptyDay')}</AppText>
+            </Card>
+          ) : (
+            <ListPlaceholder
+              feedStatus={feedStatus}
+              skeletonShape="cover"
+              isDatasetEmpty={isDatasetEmpty}
+              emptyState={{
+                illustration: 'balloon',
+                title: t('events.empty.title'),
+                message: t('events.empty.message'),
+              }}
+              onClearFilters={clearFilters}
+            />
+          )
+        }
+      />
+    </>
+  );
+}
