@@ -1,11 +1,15 @@
-import { spawnSync, type SpawnSyncReturns } from 'node:child_process';
 import { mkdtemp, readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
 import { getGraphPath } from '../../src/services/routing/valhallaConfig.js';
-import { createSuiteDirectory, OSM_PATH } from './fixtures.js';
+import { runScript } from '../support/processes.js';
+import {
+  createSuiteDirectory,
+  OSM_PATH,
+  UNSUPPORTED_PLATFORM_ENVIRONMENT,
+} from './fixtures.js';
 
 const PREVIOUS_GRAPH = 'previous graph';
 
@@ -23,19 +27,11 @@ beforeEach(async () => {
 function runBuild(
   osmFile: string,
   environment: NodeJS.ProcessEnv = {},
-): SpawnSyncReturns<string> {
-  return spawnSync(
-    process.execPath,
-    ['--import', 'tsx', 'src/cli/buildRoutingGraph.ts', osmFile],
-    {
-      env: {
-        ...process.env,
-        ROUTING_DATA_DIRECTORY: dataDirectory,
-        ...environment,
-      },
-      encoding: 'utf8',
-    },
-  );
+): ReturnType<typeof runScript> {
+  return runScript(['src/cli/buildRoutingGraph.ts', osmFile], {
+    ROUTING_DATA_DIRECTORY: dataDirectory,
+    ...environment,
+  });
 }
 
 function readGraph(): Promise<string> {
@@ -43,23 +39,29 @@ function readGraph(): Promise<string> {
 }
 
 describe('routing:build', () => {
-  it('replaces the previous graph', async () => {
-    runBuild(OSM_PATH);
+  test('replaces the previous graph', async () => {
+    await runBuild(OSM_PATH);
 
     expect(await readGraph()).toContain('.gph');
   });
 
-  it('resolves the file from the directory where npm was invoked', () => {
-    const { status } = runBuild(path.basename(OSM_PATH), {
+  test('resolves the file from the directory where npm was invoked', async () => {
+    const { exitCode } = await runBuild(path.basename(OSM_PATH), {
       INIT_CWD: path.dirname(OSM_PATH),
     });
 
-    expect(status).toBe(0);
+    expect(exitCode).toBe(0);
   });
 
-  it.each([
+  test.each([
     ['an invalid file', invalidOsmPath, {}, 'XML parsing error'],
     ['a missing file', 'missing.osm', {}, 'missing.osm'],
+    [
+      'an unsupported platform',
+      OSM_PATH,
+      UNSUPPORTED_PLATFORM_ENVIRONMENT,
+      'Valhalla does not run on',
+    ],
     [
       'no output directory',
       OSM_PATH,
@@ -68,22 +70,22 @@ describe('routing:build', () => {
     ],
   ])(
     'fails with the reason for %s',
-    (_name, osmFile, environment, expectedText) => {
-      expect(runBuild(osmFile, environment)).toMatchObject({
-        status: 1,
+    async (_name, osmFile, environment, expectedText) => {
+      expect(await runBuild(osmFile, environment)).toMatchObject({
+        exitCode: 1,
         stderr: expect.stringContaining(expectedText),
       });
     },
   );
 
-  it('keeps the previous graph when the build fails', async () => {
-    runBuild(invalidOsmPath);
+  test('keeps the previous graph when the build fails', async () => {
+    await runBuild(invalidOsmPath);
 
     expect(await readGraph()).toBe(PREVIOUS_GRAPH);
   });
 
-  it('leaves no intermediate file when the build fails', async () => {
-    runBuild(invalidOsmPath);
+  test('leaves no intermediate file when the build fails', async () => {
+    await runBuild(invalidOsmPath);
 
     expect(await readdir(dataDirectory)).toEqual(['graph.tar']);
   });

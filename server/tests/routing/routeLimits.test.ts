@@ -1,5 +1,5 @@
 import request from 'supertest';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
 import { MAX_REQUESTS_PER_MINUTE } from '../../src/routes/routes.js';
 import {
@@ -33,7 +33,7 @@ function fillQueue(planner: RoutePlanner): Promise<RouteResult>[] {
 }
 
 describe('the request body', () => {
-  it.each([
+  test.each([
     ['mode', { mode: 'cycling' }],
     ['origin.lat', { origin: { lat: 91, lon: 141 } }],
     ['origin.lon', { origin: { lat: 43, lon: '141' } }],
@@ -47,7 +47,7 @@ describe('the request body', () => {
     expect(body.detail).toContain(`${field}:`);
   });
 
-  it.each(['{"origin":', '[]', ''])(
+  test.each(['{"origin":', '[]', ''])(
     'gets a 400 when it is "%s"',
     async text => {
       const { body } = await postBody(text);
@@ -56,7 +56,7 @@ describe('the request body', () => {
     },
   );
 
-  it('gets a 413 when it exceeds 1 KiB', async () => {
+  test('gets a 413 when it exceeds 1 KiB', async () => {
     const { status } = await postBody({
       ...buildRouteRequest(),
       padding: 'x'.repeat(1024),
@@ -65,7 +65,7 @@ describe('the request body', () => {
     expect(status).toBe(413);
   });
 
-  it('passes no unknown field to the planner', async () => {
+  test('passes no unknown field to the planner', async () => {
     const planRoute = vi.fn(IMMEDIATE_PLANNER.planRoute);
     const routeRequest = buildRouteRequest();
     const origin = { ...routeRequest.origin, search_cutoff: 35_000 };
@@ -94,7 +94,7 @@ describe('the rate limit', () => {
     return postFrom;
   }
 
-  it('answers the next request with 429 and Retry-After', async () => {
+  test('answers the next request with 429 and Retry-After', async () => {
     const postFrom = await exhaustRateLimit('192.0.2.1');
 
     const { headers } = await postFrom('192.0.2.1').expect(429);
@@ -102,7 +102,7 @@ describe('the rate limit', () => {
     expect(Number(headers['retry-after'])).toBeGreaterThan(0);
   });
 
-  it('does not affect another client', async () => {
+  test('does not affect another client', async () => {
     const postFrom = await exhaustRateLimit('192.0.2.1');
 
     const { status } = await postFrom('192.0.2.2');
@@ -115,7 +115,7 @@ describe('the route queue', () => {
   const createPendingResult = (): Promise<RouteResult> =>
     new Promise(() => undefined);
 
-  it('limits the routes that run at once', () => {
+  test('limits the routes that run at once', () => {
     const planRoute = vi.fn(createPendingResult);
 
     void fillQueue(createQueuedPlanner({ planRoute }));
@@ -123,7 +123,7 @@ describe('the route queue', () => {
     expect(planRoute).toHaveBeenCalledTimes(MAX_CONCURRENT_ROUTES);
   });
 
-  it('answers with 503 while it is full', async () => {
+  test('answers with 503 while it is full', async () => {
     const planner = createQueuedPlanner({ planRoute: createPendingResult });
     void fillQueue(planner);
 
@@ -135,7 +135,7 @@ describe('the route queue', () => {
     expect(body.detail).toContain('queue is full');
   });
 
-  it('accepts requests again after it drains', async () => {
+  test('accepts requests again after it drains', async () => {
     const planner = createQueuedPlanner(IMMEDIATE_PLANNER);
     await Promise.all(fillQueue(planner));
 

@@ -1,12 +1,10 @@
 import { pino } from 'pino';
 import request from 'supertest';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { createValhallaPlanner } from '../../src/services/routing/valhallaPlanner.js';
-import { buildRouteRequest } from './fixtures.js';
+import { buildRouteRequest, COORDINATE_PATTERN } from './fixtures.js';
 import { createRoutesApp } from './routesApp.js';
-
-const COORDINATE_PATTERN = /43\.0|141\.3/;
 
 describe('an unexpected Valhalla error', () => {
   async function captureLog(): Promise<string> {
@@ -25,11 +23,11 @@ describe('an unexpected Valhalla error', () => {
     return lines.join('');
   }
 
-  it('is logged with its code', async () => {
+  test('is logged with its code', async () => {
     expect(await captureLog()).toContain('error code: 499');
   });
 
-  it('is logged without the coordinates in its message', async () => {
+  test('is logged without the coordinates in its message', async () => {
     expect(await captureLog()).not.toMatch(COORDINATE_PATTERN);
   });
 });

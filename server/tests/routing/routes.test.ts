@@ -1,5 +1,5 @@
 import request from 'supertest';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import type { RouteRequest } from '../../src/schemas/route.js';
 import { buildRoutingGraph } from '../../src/services/routing/graphBuilder.js';
@@ -24,13 +24,13 @@ function postRoute(overrides: Partial<RouteRequest>): request.Test {
 }
 
 describe('a one-way street', () => {
-  it('is walked against its direction', async () => {
+  test('is walked against its direction', async () => {
     const { body } = await postRoute({ mode: 'walking' }).expect(200);
 
     expect(body.polyline).toEqual([EAST_POINT, WEST_POINT]);
   });
 
-  it('is driven in its direction', async () => {
+  test('is driven in its direction', async () => {
     const { body } = await postRoute({
       mode: 'driving',
       origin: WEST_POINT,
@@ -40,7 +40,7 @@ describe('a one-way street', () => {
     expect(body.polyline).toEqual([WEST_POINT, EAST_POINT]);
   });
 
-  it('sends a car around the block in the other direction', async () => {
+  test('sends a car around the block in the other direction', async () => {
     const { body } = await postRoute({ mode: 'driving' }).expect(200);
 
     expect(body.polyline).toEqual([
@@ -55,20 +55,20 @@ describe('a one-way street', () => {
 });
 
 describe('a route', () => {
-  it('has its distance in meters', async () => {
+  test('has its distance in meters', async () => {
     const { body } = await postRoute({});
 
     expect(body.distanceMeters).toBeCloseTo(244, -1);
   });
 
-  it('is walked at about 5 km/h', async () => {
+  test('is walked at about 5 km/h', async () => {
     const { body } = await postRoute({ mode: 'walking' });
 
     const speedKph = (body.distanceMeters / body.durationSeconds) * 3.6;
     expect(speedKph).toBeCloseTo(5, 0);
   });
 
-  it('is driven at 30 km/h on a 60 km/h road', async () => {
+  test('is driven at 30 km/h on a 60 km/h road', async () => {
     const { body } = await postRoute({
       mode: 'driving',
       origin: { lat: 43.062, lon: 141.35 },
@@ -79,13 +79,13 @@ describe('a route', () => {
     expect(speedKph).toBeCloseTo(30, 0);
   });
 
-  it('has no length when origin and destination are equal', async () => {
+  test('has no length when origin and destination are equal', async () => {
     const { body } = await postRoute({ origin: WEST_POINT }).expect(200);
 
     expect(body).toMatchObject({ distanceMeters: 0, durationSeconds: 0 });
   });
 
-  it('starts on the nearest road when the origin is 450 m from it', async () => {
+  test('starts on the nearest road when the origin is 450 m from it', async () => {
     const { body } = await postRoute({
       origin: { ...EAST_POINT, lat: 43.056 },
     }).expect(200);
@@ -93,7 +93,7 @@ describe('a route', () => {
     expect(body.polyline[0]).toEqual(EAST_POINT);
   });
 
-  it('must not be stored by a cache', async () => {
+  test('must not be stored by a cache', async () => {
     const { headers } = await postRoute({});
 
     expect(headers['cache-control']).toBe('no-store');
@@ -101,7 +101,7 @@ describe('a route', () => {
 });
 
 describe('status 422', () => {
-  it.each([
+  test.each([
     ['550 m from a road', { ...EAST_POINT, lat: 43.055 }, /over 500 m/],
     [
       'on a disconnected street',

@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 
 import request from 'supertest';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { loadRoutePlanner } from '../../src/services/routing/loadRoutePlanner.js';
 import { getGraphPath } from '../../src/services/routing/valhallaConfig.js';
@@ -12,7 +12,7 @@ const emptyDirectory = await createSuiteDirectory();
 const corruptDirectory = await createSuiteDirectory();
 await writeFile(getGraphPath(corruptDirectory), 'not an archive');
 
-it.each([
+test.each([
   ['not configured', undefined],
   ['missing', emptyDirectory],
   ['corrupt', corruptDirectory],

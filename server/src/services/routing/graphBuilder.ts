@@ -2,7 +2,7 @@ import { execFile } from 'node:child_process';
 import { access, mkdir, mkdtemp, readdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 
-import { UsageError } from '../../errors.js';
+import { getErrorMessage, UsageError } from '../../errors.js';
 import { buildTileBuilderConfig, getGraphPath } from './valhallaConfig.js';
 
 const VALHALLA_COMMAND = path.join(
@@ -43,6 +43,22 @@ async function findTileBuilder(): Promise<string> {
   return path.join(binaryDirectory, 'valhalla_build_tiles');
 }
 
+async function buildTiles(
+  osmPath: string,
+  tileDirectory: string,
+): Promise<void> {
+  const tileBuilder = await findTileBuilder();
+  const config = JSON.stringify(buildTileBuilderConfig(tileDirectory));
+  try {
+    await runProgram(tileBuilder, ['--inline-config', config, osmPath]);
+  } catch (error) {
+    throw new UsageError(
+      `cannot build a graph from ${osmPath}; expected an .osm.pbf or .osm file with roads\n${getErrorMessage(error)}`,
+      { cause: error },
+    );
+  }
+}
+
 /**
  * Builds the graph of `osmPath` and returns its path. The graph is one archive,
  * replaced by a rename: a failed build keeps the previous graph, and a running
@@ -52,14 +68,12 @@ export async function buildRoutingGraph(
   osmPath: string,
   dataDirectory: string,
 ): Promise<string> {
-  const tileBuilder = await findTileBuilder();
   await access(osmPath);
   await mkdir(dataDirectory, { recursive: true });
   const buildDirectory = await mkdtemp(path.resolve(dataDirectory, 'build-'));
   try {
     const tileDirectory = path.join(buildDirectory, 'tiles');
-    const config = JSON.stringify(buildTileBuilderConfig(tileDirectory));
-    await runProgram(tileBuilder, ['--inline-config', config, osmPath]);
+    await buildTiles(osmPath, tileDirectory);
 
     const archivePath = getGraphPath(buildDirectory);
     const entries = await readdir(tileDirectory);
