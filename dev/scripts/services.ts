@@ -1,3 +1,4 @@
+import { PassThrough } from 'node:stream';
 import { setTimeout } from 'node:timers/promises';
 
 import concurrently from 'concurrently';
@@ -57,8 +58,11 @@ export async function waitUntilReady(
 export async function startServices(
   services: Service[],
 ): Promise<RunningServices> {
+  const outputStream = new PassThrough();
+  outputStream.pipe(process.stdout);
   const { commands, result } = concurrently(services, {
     cwd: ROOT_DIRECTORY,
+    outputStream,
     prefix: 'name',
     prefixColors: ['auto'],
     killOthersOn: ['success', 'failure'],
@@ -70,6 +74,8 @@ export async function startServices(
     .finally(() => exitController.abort());
 
   async function stopServices(): Promise<void> {
+    // A requested stop needs no report of each exit.
+    outputStream.unpipe();
     commands.forEach(command => command.kill());
     await completion;
   }
