@@ -45,6 +45,7 @@ export function persistState<State extends object>(
     type: 'persistence/initialize',
   });
   let isWritable = true;
+  let pendingWrites = Promise.resolve();
 
   async function readState(): Promise<PersistedState> {
     try {
@@ -63,13 +64,14 @@ export function persistState<State extends object>(
     const state = Object.fromEntries(
       Object.entries(stagedState).filter(([name]) => name !== '_persist'),
     );
-    if (!isWritable || shallowEqual(state, storedState)) {
-      return;
+    if (isWritable && !shallowEqual(state, storedState)) {
+      storedState = state;
+      pendingWrites = pendingWrites
+        .then(() => options.storage.setItem(key, serializeState(state)))
+        .catch(options.onWriteError);
     }
-    storedState = state;
-    await options.storage
-      .setItem(key, serializeState(state))
-      .catch(options.onWriteError);
+    // A flush waits only for the latest call, so it must cover the earlier ones.
+    await pendingWrites;
   }
 
   const persistedReducer = persistReducer(
