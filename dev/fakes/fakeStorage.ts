@@ -49,6 +49,7 @@ export function createFakeStorage(): FakeStorage {
       return Object.fromEntries(keys.map(key => [key, readValue(key)]));
     },
     async setMany(entries) {
+      assertKeyCount(Object.keys(entries));
       Object.entries(entries).forEach(([key, value]) => values.set(key, value));
     },
     async removeMany(keys) {

@@ -5,7 +5,7 @@ export interface KeyValueStorage {
   removeItem(key: string): Promise<void>;
   /** Older Android versions reject more than 999 keys. */
   getMany(keys: string[]): Promise<Record<string, string | null>>;
-  /** Writes all entries in one transaction. */
+  /** One transaction. It reads its keys back, so the limit of `getMany` applies. */
   setMany(entries: Record<string, string>): Promise<void>;
   /** Older Android versions reject more than 999 keys. */
   removeMany(keys: string[]): Promise<void>;

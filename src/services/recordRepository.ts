@@ -61,7 +61,7 @@ export async function readRecords(
   return result;
 }
 
-/** Writes one key per record, in one transaction. */
+/** Writes at most `MAX_BATCH_SIZE` records, one key each, in one transaction. */
 export function writeRecords(
   storage: KeyValueStorage,
   records: readonly TaggedRecord[],

@@ -1,6 +1,10 @@
+import { splitIntoBatches } from '../../../src/domain/collections';
 import { flattenRecords, getPhotoFileNames } from '../../../src/domain/records';
 import { getPhotoPath } from '../../../src/services/photoFiles';
-import { writeRecords } from '../../../src/services/recordRepository';
+import {
+  MAX_BATCH_SIZE,
+  writeRecords,
+} from '../../../src/services/recordRepository';
 import { serializeState } from '../../../src/store/persistence';
 import type { RecordCollections } from '../../../src/types/records';
 import { DEFAULT_SETTINGS, type Settings } from '../../../src/types/settings';
@@ -27,7 +31,9 @@ export async function seedPhone(
       await drawPhoto(photoIndex),
     );
   }
-  await writeRecords(databases.records, records);
+  for (const batch of splitIntoBatches(records, MAX_BATCH_SIZE)) {
+    await writeRecords(databases.records, batch);
+  }
   if (contents.settings) {
     await databases.preferences.setItem(
       'settings',
