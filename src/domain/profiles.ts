@@ -6,7 +6,7 @@ import {
   type RecordCollections,
 } from '../types/records';
 import { addDays, addMonths, type DateRange } from './calendarDate';
-import { getOwnedRecords, getPhotoFileNames, groupRecords } from './records';
+import { countContents, getOwnedRecords, type ContentCount } from './records';
 
 export const MAX_NAME_LENGTH = 20;
 
@@ -43,31 +43,13 @@ export function getFirstRecordDate(
     .sort()[0];
 }
 
-export interface ContentCount {
-  content:
-    | 'diaryEntry'
-    | 'photo'
-    | 'vaccinationRecord'
-    | 'checkupRecord'
-    | 'pregWeight';
-  count: number;
-}
-
-/** Counts what is removed together with `profile`, leaving out zero counts. */
+/** Counts what is removed together with `profile`. */
 export function countProfileContents(
   collections: RecordCollections,
   profile: ChildProfile,
 ): ContentCount[] {
-  const ownedRecords = getOwnedRecords(collections, profile.id);
-  const owned = groupRecords(ownedRecords);
-  const photoCount =
-    ownedRecords.flatMap(getPhotoFileNames).length + (profile.photoUri ? 1 : 0);
-  const counts: ContentCount[] = [
-    { content: 'diaryEntry', count: owned.diaryEntry.length },
-    { content: 'photo', count: photoCount },
-    { content: 'vaccinationRecord', count: owned.vaccinationRecord.length },
-    { content: 'checkupRecord', count: owned.checkupRecord.length },
-    { content: 'pregWeight', count: owned.pregWeight.length },
-  ];
-  return counts.filter(({ count }) => count > 0);
+  return countContents([
+    ...getOwnedRecords(collections, profile.id),
+    { kind: 'profile', record: profile },
+  ]);
 }

@@ -67,3 +67,38 @@ export function getPhotoFileNames({ kind, record }: TaggedRecord): string[] {
   }
   return kind === 'profile' && record.photoUri ? [record.photoUri] : [];
 }
+
+export function replacePhotoFileNames(
+  tagged: TaggedRecord,
+  fileNames: string[],
+): TaggedRecord {
+  const { kind, record } = tagged;
+  if (kind === 'diaryEntry') {
+    return { kind, record: { ...record, photoUris: fileNames } };
+  }
+  return kind === 'profile'
+    ? { kind, record: { ...record, photoUri: fileNames[0] } }
+    : tagged;
+}
+
+export type ContentKind = Exclude<RecordKind, 'profile'> | 'photo';
+
+export interface ContentCount {
+  content: ContentKind;
+  count: number;
+}
+
+/** Counts the photos and each kind of record but profiles, leaving out zero counts. */
+export function countContents(
+  records: readonly TaggedRecord[],
+): ContentCount[] {
+  const collections = groupRecords(records);
+  const counts: ContentCount[] = [
+    ...RECORD_KINDS.filter(kind => kind !== 'profile').map(kind => ({
+      content: kind,
+      count: collections[kind].length,
+    })),
+    { content: 'photo', count: records.flatMap(getPhotoFileNames).length },
+  ];
+  return counts.filter(({ count }) => count > 0);
+}

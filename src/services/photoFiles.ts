@@ -24,7 +24,7 @@ export function getPhotoUri(fileSystem: FileSystem, fileName: string): string {
 }
 
 /** Logs a failure instead of rejecting: a leftover file loses no data. */
-async function discardFiles(
+export async function discardFiles(
   { fileSystem, logger }: FileDependencies,
   paths: readonly string[],
 ): Promise<void> {
@@ -32,7 +32,7 @@ async function discardFiles(
     try {
       await fileSystem.removePath(path);
     } catch (error) {
-      logger.logError('failed to remove a photo file', error);
+      logger.logError('failed to remove a file', error);
     }
   }
 }

@@ -6,6 +6,7 @@ import {
 
 import { DATASETS } from '../types/feed';
 import { persistState, type PersistenceOptions } from './persistence';
+import { backupSlice } from './slices/backupSlice';
 import { clockSlice } from './slices/clockSlice';
 import { deviceSlice } from './slices/deviceSlice';
 import { createDatasetReducer, type FeedState } from './slices/feedSlice';
@@ -30,6 +31,7 @@ const MEMORY_REDUCERS = {
 
 /** One key each in the preferences database. */
 const PREFERENCE_REDUCERS = {
+  backup: backupSlice.reducer,
   filters: filtersSlice.reducer,
   inbox: inboxSlice.reducer,
   reminders: remindersSlice.reducer,

@@ -11,6 +11,7 @@ import { waitForState, type ListenerContext } from './listeners/observeState';
 import { startReminderListener } from './listeners/reminderListener';
 import { networkChanged } from './slices/deviceSlice';
 import { selectStorageStatus } from './slices/storageSlice';
+import { removeStaleBackupFiles } from './thunks/backupThunks';
 import { readClock, readDeviceLanguage } from './thunks/deviceThunks';
 import { loadRecords } from './thunks/recordThunks';
 import {
@@ -83,6 +84,7 @@ export function startRuntime(
   ).then(() => {
     if (isRunning()) {
       store.dispatch(syncFeed(launchDatasets));
+      store.dispatch(removeStaleBackupFiles());
       subscriptions = startListeners(context);
     }
   });

@@ -28,7 +28,7 @@ export function RemoveProfileButton({
   function requestRemoval(): void {
     const contents = countProfileContents(records, profile)
       .map(({ content, count }) =>
-        t(`profiles.remove.counts.${content}`, { count }),
+        t(`common.contentCounts.${content}`, { count }),
       )
       .join(t('common.listSeparator'));
     const consequence = t('profiles.remove.consequence');

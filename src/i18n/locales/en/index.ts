@@ -1,3 +1,5 @@
+import { about } from './about';
+import { backup } from './backup';
 import { city } from './city';
 import { common } from './common';
 import { diary } from './diary';
@@ -9,10 +11,13 @@ import { notifications } from './notifications';
 import { profiles } from './profiles';
 import { salons } from './salons';
 import { saved } from './saved';
+import { settings } from './settings';
 import { systems } from './systems';
 import { urgentHelp } from './urgentHelp';
 
 export const en = {
+  about,
+  backup,
   city,
   common,
   diary,
@@ -24,6 +29,7 @@ export const en = {
   profiles,
   salons,
   saved,
+  settings,
   systems,
   urgentHelp,
 };

@@ -58,18 +58,6 @@ export const profiles = {
     consequence:
       'Related reminders and notices will stop. This can’t be undone.',
     alsoRemoved: 'These will be removed too: {{records}}.',
-    counts: {
-      diaryEntry_one: '{{count}} diary entry',
-      diaryEntry_other: '{{count}} diary entries',
-      photo_one: '{{count}} photo',
-      photo_other: '{{count}} photos',
-      vaccinationRecord_one: '{{count}} vaccination record',
-      vaccinationRecord_other: '{{count}} vaccination records',
-      checkupRecord_one: '{{count}} checkup record',
-      checkupRecord_other: '{{count}} checkup records',
-      pregWeight_one: '{{count}} weight record',
-      pregWeight_other: '{{count}} weight records',
-    },
   },
   birth: {
     action: 'The baby is here',

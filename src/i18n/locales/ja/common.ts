@@ -55,6 +55,15 @@ export const common = {
     '1-5': '1〜5歳',
     '0-5': '0〜5歳',
   },
+  contentCounts: {
+    diaryEntry_other: '日記{{count}}件',
+    photo_other: '写真{{count}}枚',
+    vaccinationRecord_other: '接種の記録{{count}}件',
+    checkupRecord_other: '健診の記録{{count}}件',
+    pregWeight_other: '体重の記録{{count}}件',
+    vaccineExemption_other: '接種不要の設定{{count}}件',
+    savedItem_other: 'お気に入り{{count}}件',
+  },
   feed: {
     lastSynced: 'オフライン（最終更新 {{time}}）',
     neverSynced: 'オフラインです。市の情報をまだ取得できていません。',

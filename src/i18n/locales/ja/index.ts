@@ -1,5 +1,7 @@
 import type { Translation } from '../../translation';
 import type { en } from '../en';
+import { about } from './about';
+import { backup } from './backup';
 import { city } from './city';
 import { common } from './common';
 import { diary } from './diary';
@@ -11,10 +13,13 @@ import { notifications } from './notifications';
 import { profiles } from './profiles';
 import { salons } from './salons';
 import { saved } from './saved';
+import { settings } from './settings';
 import { systems } from './systems';
 import { urgentHelp } from './urgentHelp';
 
 export const ja: Translation<typeof en> = {
+  about,
+  backup,
   city,
   common,
   diary,
@@ -26,6 +31,7 @@ export const ja: Translation<typeof en> = {
   profiles,
   salons,
   saved,
+  settings,
   systems,
   urgentHelp,
 };

@@ -59,13 +59,6 @@ export const profiles = {
     consequence:
       '関連するお知らせは届かなくなります。この操作は元に戻せません。',
     alsoRemoved: '{{records}}もこの端末から消去されます。',
-    counts: {
-      diaryEntry_other: '日記{{count}}件',
-      photo_other: '写真{{count}}枚',
-      vaccinationRecord_other: '接種の記録{{count}}件',
-      checkupRecord_other: '健診の記録{{count}}件',
-      pregWeight_other: '体重の記録{{count}}件',
-    },
   },
   birth: {
     action: '赤ちゃんが生まれたら',
