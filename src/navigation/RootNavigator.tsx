@@ -9,6 +9,8 @@ import { PregWeightEditorScreen } from '../screens/diary/editor/PregWeightEditor
 import { PhotoViewerScreen } from '../screens/diary/photos/PhotoViewerScreen';
 import { EventDetailScreen } from '../screens/events/EventDetailScreen';
 import { FirstLaunchScreen } from '../screens/launch/FirstLaunchScreen';
+import { NoticeDetailScreen } from '../screens/notifications/NoticeDetailScreen';
+import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { BirthEditorScreen } from '../screens/profiles/BirthEditorScreen';
 import { ChildEditorScreen } from '../screens/profiles/ChildEditorScreen';
 import { PregnancyEditorScreen } from '../screens/profiles/PregnancyEditorScreen';
@@ -63,6 +65,8 @@ export function RootNavigator(): ReactElement {
             name="PregWeightEditor"
             component={PregWeightEditorScreen}
           />
+          <Stack.Screen name="Notifications" component={NotificationsScreen} />
+          <Stack.Screen name="NoticeDetail" component={NoticeDetailScreen} />
           <Stack.Screen name="SystemDetail" component={SystemDetailScreen} />
           <Stack.Screen name="EventDetail" component={EventDetailScreen} />
           <Stack.Screen name="SalonDetail" component={SalonDetailScreen} />

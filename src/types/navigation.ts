@@ -7,6 +7,8 @@ import type { PlaceReference } from './map';
 
 export type CitySection = 'systems' | 'events' | 'salons' | 'saved';
 
+export type NotificationsSection = 'inbox' | 'upcoming' | 'settings';
+
 export type TabParamList = {
   Home: undefined;
   City: { section: CitySection } | undefined;
@@ -34,6 +36,8 @@ export type RootStackParamList = {
   PhotoViewer: { fileNames: string[]; initialIndex: number; caption?: string };
   /** Edits `weightId`, or adds a weight. */
   PregWeightEditor: { profileId: string; weightId?: string };
+  Notifications: { section: NotificationsSection } | undefined;
+  NoticeDetail: { noticeId: string };
   UrgentHelp: undefined;
   SystemDetail: { systemId: string };
   EventDetail: { eventId: string };

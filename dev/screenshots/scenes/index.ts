@@ -2,6 +2,7 @@ import type { Scene } from '../scene';
 import { EVENT_SCENES } from './eventScenes';
 import { HOME_SCENES } from './homeScenes';
 import { LAUNCH_SCENES } from './launchScenes';
+import { NOTIFICATION_SCENES } from './notificationScenes';
 import { PROFILE_SCENES } from './profileScenes';
 import { SALON_SCENES } from './salonScenes';
 import { SYSTEM_SCENES } from './systemScenes';
@@ -15,4 +16,5 @@ export const SCENES: Scene[] = [
   ...EVENT_SCENES,
   ...SALON_SCENES,
   ...TODAY_SCENES,
+  ...NOTIFICATION_SCENES,
 ];

@@ -6,7 +6,7 @@ import { addDays, toCalendarDate } from '../calendarDate';
 import { buildCheckupSchedule } from '../checkups';
 import { toCityTime } from '../cityTime';
 import { localizeItem } from '../localization';
-import { buildVaccineSchedule } from '../vaccines/schedule';
+import { buildVaccineSchedule, type ScheduledDose } from '../vaccines/schedule';
 import { isInSeason } from '../vaccines/season';
 
 const VACCINE_LEAD_DAYS = 7;
@@ -17,6 +17,13 @@ export interface PlanInput {
   feed: Pick<Feed, 'vaccines' | 'checkups' | 'events'>;
   language: Language;
   cityUtcOffsetMinutes: number;
+}
+
+/** An unrecorded dose before a recorded one was evidently given. */
+function omitGivenDoses(doses: readonly ScheduledDose[]): ScheduledDose[] {
+  return doses.filter((_, position) =>
+    doses.slice(position).every(({ record }) => !record),
+  );
 }
 
 function planVaccineReminders(
@@ -31,7 +38,7 @@ function planVaccineReminders(
     exemptions: records.vaccineExemption,
     today,
   })
-    .flatMap(({ doses }) => doses)
+    .flatMap(({ doses }) => omitGivenDoses(doses))
     .filter(({ canBeUrged }) => canBeUrged)
     .flatMap(({ vaccine, dose, targetDate }) =>
       [addDays(targetDate, -VACCINE_LEAD_DAYS), targetDate]

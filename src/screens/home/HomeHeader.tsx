@@ -8,6 +8,7 @@ import { useFormatters } from '../../i18n/LocaleProvider';
 import { useAppSelector } from '../../store/hooks';
 import { selectNow, selectToday } from '../../store/slices/clockSlice';
 import { selectHomeWard } from '../../store/slices/settingsSlice';
+import { NotificationsButton } from './NotificationsButton';
 
 export function HomeHeader(): ReactElement {
   const { t } = useTranslation();
@@ -23,6 +24,8 @@ export function HomeHeader(): ReactElement {
         wardId && getWardName(wardId),
       ])}
       title={t(`home.greetings.${dayPeriod}`)}
-    />
+    >
+      <NotificationsButton />
+    </TabHeader>
   );
 }

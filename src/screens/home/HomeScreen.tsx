@@ -7,7 +7,10 @@ import { useFeedStatus } from '../../hooks/useFeedStatus';
 import { DATASETS } from '../../types/feed';
 import { AreaTiles } from './AreaTiles';
 import { BirthSuggestion } from './BirthSuggestion';
+import { CancellationAlerts } from './CancellationAlerts';
 import { HomeHeader } from './HomeHeader';
+import { LatestNotices } from './LatestNotices';
+import { NotificationPermissionPrompt } from './NotificationPermissionPrompt';
 import { ProfileBanners } from './ProfileBanners';
 import { Shortcuts } from './Shortcuts';
 import { OpenSalonsSection, WeekEventsSection } from './TodaySections';
@@ -23,8 +26,11 @@ export function HomeScreen(): ReactElement {
         <UnreadableRecordsBanner />
         <ProfileBanners />
         <BirthSuggestion />
+        <NotificationPermissionPrompt />
+        <CancellationAlerts />
         <AreaTiles />
         <Shortcuts />
+        <LatestNotices />
         <OpenSalonsSection />
         <WeekEventsSection />
       </ScrollContent>

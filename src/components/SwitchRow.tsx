@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
+
+import { SPACING } from '../theme/metrics';
+import { useTheme } from '../theme/theme';
+import type { IconName } from './Icon';
+import { ListRow } from './ListRow';
+
+interface SwitchRowProps {
+  title: string;
+  subtitle: string;
+  icon: IconName;
+  isOn: boolean;
+  isDisabled?: boolean;
+  onChange: (isOn: boolean) => void;
+}
+
+export function SwitchRow({
+  isOn,
+  isDisabled = false,
+  onChange,
+  ...rowProps
+}: SwitchRowProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.container}>
+      {/* Widens the touch target; screen readers use the switch itself. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        disabled={isDisabled}
+        onPress={() => onChange(!isOn)}
+        style={[styles.row, isDisabled && styles.disabled]}
+      >
+        <ListRow {...rowProps} />
+      </Pressable>
+      <Switch
+        aria-label={rowProps.title}
+        value={isOn}
+        disabled={isDisabled}
+        onValueChange={onChange}
+        hitSlop={SPACING.md}
+        trackColor={{ false: colors.textSecondary, true: colors.primary }}
+        thumbColor={colors.surface}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  row: { flex: 1 },
+  disabled: { opacity: 0.5 },
+});
