@@ -29,7 +29,7 @@ test('a position becomes a coordinate', async () => {
     onSuccess({ coords, timestamp: 0 }),
   );
 
-  expect(await geolocation.getCurrentPosition()).toEqual({
+  expect(await geolocation.getCurrentPosition({ canPrompt: true })).toEqual({
     status: 'success',
     coordinate: { lat: 43.06, lon: 141.35 },
   });
@@ -45,7 +45,15 @@ test.each([
     onError?.({ code, message: '' }),
   );
 
-  expect(await geolocation.getCurrentPosition()).toEqual({
+  expect(await geolocation.getCurrentPosition({ canPrompt: true })).toEqual({
     status: expectedStatus,
+  });
+});
+
+test('without canPrompt, Android shows no dialog to switch location on', () => {
+  geolocation.getCurrentPosition({ canPrompt: false });
+
+  expect(getNativePosition.mock.lastCall?.[2]).toMatchObject({
+    showLocationDialog: false,
   });
 });

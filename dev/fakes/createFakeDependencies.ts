@@ -24,6 +24,7 @@ import {
   type FakeGeolocation,
   type FakeRouter,
 } from './fakeLocation';
+import { FakeMapView } from './FakeMapView';
 import { createFakePermissions, type FakePermissions } from './fakePermissions';
 import {
   createFakeImageResizer,
@@ -133,6 +134,6 @@ export function createFakeDependencies({
     shareSheet: createFakeShareSheet(fileSystem),
     datePicker: { presentation: 'inline', Component: FakeDatePicker },
     LinearGradient: FakeLinearGradient,
-    MapView: null,
+    MapView: FakeMapView,
   };
 }

@@ -15,6 +15,7 @@ import { createBrowserFileSystem } from './browserFileSystem';
 import { createBrowserStorage } from './browserStorage';
 import { BrowserDatePicker, BrowserLinearGradient } from './browserViews';
 import { drawSamplePhoto } from './drawSamplePhoto';
+import { BrowserMapView } from './map/BrowserMapView';
 import type { PreviewParameters } from './previewParameters';
 
 function injectFailure(
@@ -39,6 +40,7 @@ export async function createPreviewDependencies({
   deny = [],
   language = navigator.language.startsWith('ja') ? 'ja' : 'en',
   fail,
+  map,
 }: PreviewParameters): Promise<AppDependencies> {
   const fileSystem = await createBrowserFileSystem(scenario === undefined);
   const fakes = createFakeDependencies({
@@ -85,5 +87,6 @@ export async function createPreviewDependencies({
     router: createHttpRouter(fakes.apiClient),
     datePicker: { presentation: 'inline', Component: BrowserDatePicker },
     LinearGradient: BrowserLinearGradient,
+    MapView: map === 'none' ? null : BrowserMapView,
   };
 }

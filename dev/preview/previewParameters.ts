@@ -14,6 +14,8 @@ const previewParametersSchema = z.object({
     .optional(),
   language: z.enum(LANGUAGES).optional(),
   fail: z.enum(['recordReads', 'recordWrites', 'preferenceReads']).optional(),
+  /** `none` is an Android build without a Maps key. */
+  map: z.literal('none').optional(),
 });
 
 export type PreviewQuery = z.input<typeof previewParametersSchema>;

@@ -24,13 +24,13 @@ function toPositionFailure(code: PositionError): PositionFailure {
 }
 
 export const geolocation: Geolocation = {
-  getCurrentPosition() {
+  getCurrentPosition({ canPrompt }) {
     return new Promise(resolve => {
       NativeGeolocation.getCurrentPosition(
         ({ coords }) =>
           resolve({ status: 'success', coordinate: toCoordinate(coords) }),
         ({ code }) => resolve({ status: toPositionFailure(code) }),
-        POSITION_OPTIONS,
+        { ...POSITION_OPTIONS, showLocationDialog: canPrompt },
       );
     });
   },

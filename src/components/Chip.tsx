@@ -19,6 +19,8 @@ interface ChipProps {
   onPress: () => void;
   isSelected?: boolean;
   icon?: IconName;
+  /** Fills the selected chip, and colours the icon of the unselected one. */
+  accentColor?: string;
   /** Signals that the chip opens a bottom sheet. */
   hasChevron?: boolean;
   accessibilityLabel?: string;
@@ -30,13 +32,16 @@ export function Chip({
   onPress,
   isSelected = false,
   icon,
+  accentColor,
   hasChevron = false,
   accessibilityLabel,
 }: ChipProps): ReactElement {
   const { colors } = useTheme();
   const color = isSelected ? colors.onPrimary : colors.text;
+  const iconColor = isSelected ? color : accentColor;
+  const fillColor = accentColor ?? colors.primary;
   const pillColors = isSelected
-    ? { backgroundColor: colors.primary, borderColor: colors.primary }
+    ? { backgroundColor: fillColor, borderColor: fillColor }
     : { backgroundColor: colors.surface, borderColor: colors.border };
   return (
     <Touchable
@@ -47,7 +52,7 @@ export function Chip({
       style={styles.target}
     >
       <View style={[styles.pill, pillColors]}>
-        {icon && <Icon name={icon} size={16} color={color} />}
+        {icon && <Icon name={icon} size={16} color={iconColor} />}
         <AppText variant="label" style={[styles.label, { color }]}>
           {label}
         </AppText>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADIUS, SHADOWS } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
@@ -15,6 +15,7 @@ export interface IconButtonProps {
   color?: string;
   /** `accessibilityLabel` must say what the dot means. */
   hasDot?: boolean;
+  isBusy?: boolean;
 }
 
 export function IconButton({
@@ -24,11 +25,14 @@ export function IconButton({
   variant = 'raised',
   color,
   hasDot = false,
+  isBusy = false,
 }: IconButtonProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Touchable
       aria-label={accessibilityLabel}
+      aria-busy={isBusy}
+      disabled={isBusy}
       onPress={() => onPress()}
       style={[
         styles.button,
@@ -38,7 +42,11 @@ export function IconButton({
         ],
       ]}
     >
-      <Icon name={icon} size={22} color={color} />
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={colors.primary} />
+      ) : (
+        <Icon name={icon} size={22} color={color} />
+      )}
       {hasDot && (
         <View
           style={[

@@ -8,10 +8,14 @@ import { Icon } from './Icon';
 import type { Option } from './OptionRow';
 import { Touchable } from './Touchable';
 
+interface Segment<Value> extends Option<Value> {
+  accessibilityLabel?: string;
+}
+
 interface SegmentedControlProps<Value> {
   /** `tab` switches the content below; `radio` sets a value. */
   role: 'tab' | 'radio';
-  options: readonly Option<Value>[];
+  options: readonly Segment<Value>[];
   value: Value;
   onChange: (value: Value) => void;
 }
@@ -35,6 +39,7 @@ export function SegmentedControl<Value>({
           <Touchable
             key={String(option.value)}
             role={role}
+            aria-label={option.accessibilityLabel}
             aria-selected={role === 'tab' ? isSelected : undefined}
             aria-checked={role === 'radio' ? isSelected : undefined}
             onPress={() => onChange(option.value)}

@@ -5,6 +5,7 @@ import type {
   SupportSystem,
   Vaccine,
 } from '../types/feed';
+import type { Place } from '../types/map';
 import type { Translatable } from './localization';
 import { createSearch } from './search';
 
@@ -29,6 +30,12 @@ export const searchSalons = createSearch<Salon>(salon =>
 
 export const searchFacilities = createSearch<Facility>(facility =>
   getTextsInAllLanguages(facility, ['name', 'address']),
+);
+
+export const searchPlaces = createSearch<Place>(({ dataset, item }) =>
+  dataset === 'events'
+    ? getTextsInAllLanguages(item, ['title', 'venueName'])
+    : getTextsInAllLanguages(item, ['name', 'address']),
 );
 
 export const searchVaccines = createSearch<Vaccine>(vaccine =>

@@ -1,14 +1,17 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { useLocationRefresh } from '../hooks/useLocationRefresh';
 import { CityScreen } from '../screens/city/CityScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { MapScreen } from '../screens/map/MapScreen';
 import type { TabParamList } from '../types/navigation';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
+  useLocationRefresh();
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
@@ -16,6 +19,7 @@ export function TabNavigator(): ReactElement {
     >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="City" component={CityScreen} />
+      <Tab.Screen name="Map" component={MapScreen} />
     </Tab.Navigator>
   );
 }

@@ -5,9 +5,14 @@ export type PositionFailure = 'denied' | 'disabled' | 'timeout';
 export type PositionResult =
   { status: 'success'; coordinate: Coordinate } | { status: PositionFailure };
 
+export interface PositionOptions {
+  /** Whether Android may ask the user to switch location on. */
+  canPrompt: boolean;
+}
+
 export interface Geolocation {
   /** Does not request the location permission. */
-  getCurrentPosition(): Promise<PositionResult>;
+  getCurrentPosition(options: PositionOptions): Promise<PositionResult>;
 }
 
 export type RouteFailure =

@@ -13,6 +13,7 @@ import { createDatasetReducer, type FeedState } from './slices/feedSlice';
 import { filtersSlice } from './slices/filtersSlice';
 import { inboxSlice } from './slices/inboxSlice';
 import { knownWardsSlice } from './slices/knownWardsSlice';
+import { mapSlice } from './slices/mapSlice';
 import { reduceRecords } from './slices/recordsSlice';
 import { remindersSlice } from './slices/remindersSlice';
 import { settingsSlice } from './slices/settingsSlice';
@@ -24,6 +25,7 @@ import { usageSlice } from './slices/usageSlice';
 const MEMORY_REDUCERS = {
   clock: clockSlice.reducer,
   device: deviceSlice.reducer,
+  map: mapSlice.reducer,
   records: reduceRecords,
   storage: storageSlice.reducer,
   syncRequests: syncRequestsSlice.reducer,

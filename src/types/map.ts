@@ -27,3 +27,15 @@ export interface PlaceReference {
   dataset: Place['dataset'];
   itemId: string;
 }
+
+/** The size of a map on screen, in points. */
+export interface MapSize {
+  width: number;
+  height: number;
+}
+
+/** The heights, in points, that controls cover at a map's edges. */
+export interface MapInsets {
+  top: number;
+  bottom: number;
+}

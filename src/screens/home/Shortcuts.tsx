@@ -38,6 +38,16 @@ export function Shortcuts(): ReactElement {
   return (
     <View style={styles.row}>
       <Shortcut
+        label={t('map.nursingRoom.title')}
+        illustration="babyBottle"
+        onPress={() =>
+          navigation.navigate('Tabs', {
+            screen: 'Map',
+            params: { place: 'nearestNursingRoom' },
+          })
+        }
+      />
+      <Shortcut
         label={t('urgentHelp.title')}
         illustration="ambulance"
         onPress={() => navigation.navigate('UrgentHelp')}

@@ -6,13 +6,16 @@ import { PressableCard } from '../../components/Card';
 import { Highlight } from '../../components/Highlight';
 import { Icon } from '../../components/Icon';
 import { getPlaceLayers } from '../../domain/places';
+import { useFormatters } from '../../i18n/LocaleProvider';
 import { useLayerColors } from '../../theme/mapColors';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 import type { Place } from '../../types/map';
+import { LocationLine } from '../city/LocationLine';
 import { SaveButton } from '../shared/SaveButton';
 import { LayerBadges } from './LayerBadges';
 import { getLayerIcon } from './layerIcons';
+import { PlaceSchedule } from './PlaceSchedule';
 import { usePlaceTexts } from './usePlaceTexts';
 
 interface PlaceListCardProps {
@@ -26,7 +29,8 @@ export const PlaceListCard = memo(function PlaceListCard({
 }: PlaceListCardProps): ReactElement {
   const { tones } = useTheme();
   const layerColors = useLayerColors();
-  const { title, area, schedule } = usePlaceTexts(place);
+  const { joinParts } = useFormatters();
+  const { title, venueName, area } = usePlaceTexts(place);
   const [layer] = getPlaceLayers(place);
   const { foreground, background } = layer ? layerColors[layer] : tones.neutral;
 
@@ -43,25 +47,37 @@ export const PlaceListCard = memo(function PlaceListCard({
       }
       style={styles.card}
     >
-      <View style={[styles.thumbnail, { backgroundColor: background }]}>
-        <Icon name={getLayerIcon(layer)} size={28} color={foreground} />
+      <View style={styles.header}>
+        <View style={[styles.thumbnail, { backgroundColor: background }]}>
+          <Icon name={getLayerIcon(layer)} size={28} color={foreground} />
+        </View>
+        <View style={styles.titles}>
+          <AppText variant="bodyBold">
+            <Highlight text={title} />
+          </AppText>
+          <LocationLine>
+            <Highlight
+              text={
+                place.dataset === 'events' ? joinParts([venueName, area]) : area
+              }
+            />
+          </LocationLine>
+        </View>
       </View>
-      <View style={styles.texts}>
-        <AppText variant="bodyBold" style={styles.title}>
-          <Highlight text={title} />
-        </AppText>
-        <AppText variant="caption" color="textSecondary">
-          {area}
-        </AppText>
-        {schedule ? <AppText variant="bodySmall">{schedule}</AppText> : null}
-        <LayerBadges place={place} />
-      </View>
+      <PlaceSchedule place={place} />
+      <LayerBadges place={place} />
     </PressableCard>
   );
 });
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: SPACING.md },
+  card: { padding: 14 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingRight: SPACING.xxl,
+  },
   thumbnail: {
     width: 52,
     height: 52,
@@ -69,6 +85,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS.small,
   },
-  texts: { flex: 1, gap: SPACING.xs },
-  title: { paddingRight: SPACING.xxl },
+  titles: { flex: 1, gap: 2 },
 });

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { PressableCard } from '../../components/Card';
 import { Icon } from '../../components/Icon';
-import { getStreetRegion } from '../../domain/mapRegion';
+import { getRegionAtZoom, STREET_ZOOM } from '../../domain/mapRegion';
 import { getPlaceLayers } from '../../domain/places';
 import { useDependencies } from '../../ports/dependencies';
 import { useAppSelector } from '../../store/hooks';
@@ -16,6 +16,9 @@ import type { Place } from '../../types/map';
 import { PlaceMarker } from '../map/Markers';
 import { usePlaceTexts } from '../map/usePlaceTexts';
 import { useShowOnMap } from '../map/useShowOnMap';
+
+/** The width is nominal: the map fills its card. */
+const MAP_SIZE = { width: 280, height: 128 };
 
 interface StaticMapProps {
   place: Place;
@@ -47,7 +50,7 @@ function StaticMap({ place, venueName }: StaticMapProps): ReactElement | null {
       <MapView
         // `initialRegion` is read once, so a moved place needs a new map.
         key={`${lat},${lon}`}
-        initialRegion={getStreetRegion(place.item)}
+        initialRegion={getRegionAtZoom(place.item, STREET_ZOOM, MAP_SIZE)}
         markers={[
           {
             key: 'place',
@@ -99,13 +102,11 @@ export function PlaceMapCard({ place }: { place: Place }): ReactElement {
   );
 }
 
-const MAP_HEIGHT = 128;
-
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
-  map: { height: MAP_HEIGHT },
+  map: { height: MAP_SIZE.height },
   offline: {
-    minHeight: MAP_HEIGHT,
+    minHeight: MAP_SIZE.height,
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,

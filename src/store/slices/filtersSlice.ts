@@ -7,12 +7,14 @@ import {
   type SystemFilters,
   type SystemSortOrder,
 } from '../../domain/systems';
+import { MAP_LAYERS, type MapLayer } from '../../types/map';
 
 type EventView = 'list' | 'calendar';
 
 interface FiltersState {
   systems: SystemFilters;
   systemSortOrder: SystemSortOrder;
+  mapLayers: MapLayer[];
   events: EventFilters;
   eventView: EventView;
   salons: SalonFilters;
@@ -23,6 +25,7 @@ interface FiltersState {
 const initialState: FiltersState = {
   systems: DEFAULT_SYSTEM_FILTERS,
   systemSortOrder: 'bestMatch',
+  mapLayers: [...MAP_LAYERS],
   events: DEFAULT_EVENT_FILTERS,
   eventView: 'list',
   salons: DEFAULT_SALON_FILTERS,
@@ -57,10 +60,14 @@ export const filtersSlice = createSlice({
       state.salons = action.payload;
       state.replacementCount += 1;
     },
+    mapLayersChanged(state, action: PayloadAction<MapLayer[]>) {
+      state.mapLayers = action.payload;
+    },
   },
   selectors: {
     selectSystemFilters: state => state.systems,
     selectSystemSortOrder: state => state.systemSortOrder,
+    selectMapLayers: state => state.mapLayers,
     selectStoredEventFilters: state => state.events,
     selectEventView: state => state.eventView,
     selectStoredSalonFilters: state => state.salons,
@@ -76,6 +83,7 @@ export const {
   eventViewChanged,
   salonFiltersChanged,
   salonFiltersReplaced,
+  mapLayersChanged,
 } = filtersSlice.actions;
 export const {
   selectSystemFilters,
@@ -84,4 +92,5 @@ export const {
   selectEventView,
   selectStoredSalonFilters,
   selectFilterReplacementCount,
+  selectMapLayers,
 } = filtersSlice.selectors;

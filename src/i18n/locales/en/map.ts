@@ -11,4 +11,60 @@ export const map = {
   showOnMap: 'Show on map',
   directions: 'Directions',
   needsConnection: 'Map needs a connection',
+  search: 'Search places',
+  showList: 'Show list',
+  showMap: 'Show map',
+  count_one: '{{count}} place',
+  count_other: '{{count}} places',
+  nearestFirst: 'Nearest first',
+  colocatedCount: '{{placeCount}} more here',
+  viewSalon: 'View salon',
+  viewEvent: 'View event',
+  empty: {
+    title: 'No places yet',
+    message:
+      'They will appear here once the city publishes them. Pull down to refresh.',
+  },
+  markers: {
+    place: '{{kind}}: {{title}}',
+    site: '{{kind}}: {{title}}, and {{otherCount}} more here',
+    cluster: '{{placeCount}} places. Zoom in',
+    selection: 'Selected: {{title}}',
+    location: 'Your location',
+    start: 'Start point',
+  },
+  locate: {
+    label: 'Locate me',
+    deniedTitle: 'Location access is off',
+    deniedMessage:
+      'Allow it in your phone’s settings to see where you are and what is nearby.',
+  },
+  positionFailures: {
+    disabled: 'Location is switched off on this phone.',
+    timeout: 'Couldn’t find your location.',
+  },
+  nursingRoom: {
+    title: 'Nearest nursing room',
+    pickRoom: 'Choose a nursing room from the list',
+    none: 'The city hasn’t listed any nursing rooms yet.',
+  },
+  route: {
+    start: 'Route',
+    modes: { walking: 'Walk', driving: 'Drive' },
+    minutes: '{{minutes}} min',
+    hours: '{{hours}} h {{minutes}} min',
+    locating: 'Finding your location…',
+    loading: 'Finding route…',
+    pickStart: 'Tap the map to pick a start point',
+    openDeviceMaps: 'Open in device maps',
+    privacy:
+      'Your start point (to about 10 m) and destination go to the city’s server. Neither is kept.',
+    offline: 'Map needs a connection. Your maps app may work offline.',
+    failures: {
+      noRoute: 'No route was found from this start point.',
+      rateLimited: 'Too many route requests just now.',
+      unavailable: 'The city’s route service is unavailable.',
+      unreachable: 'Couldn’t reach the city’s server.',
+    },
+  },
 };

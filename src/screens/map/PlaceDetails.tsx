@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Chip } from '../../components/Chip';
+import {
+  getPlaceKey,
+  getPlaceLayers,
+  getPlaceTitle,
+  toPlaceReference,
+} from '../../domain/places';
+import { useFormatters, useLanguage } from '../../i18n/LocaleProvider';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectColocatedPlaces } from '../../store/selectors/placeSelectors';
+import { placeSelected } from '../../store/slices/mapSlice';
+import { SPACING } from '../../theme/metrics';
+import type { Place } from '../../types/map';
+import { LocationLine } from '../city/LocationLine';
+import { getLayerIcon } from './layerIcons';
+import { usePlaceTexts } from './usePlaceTexts';
+
+/** The other places at the selected site, which share its marker. */
+function ColocatedPlaces(): ReactElement | null {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const dispatch = useAppDispatch();
+  const places = useAppSelector(selectColocatedPlaces);
+  if (places.length === 0) {
+    return null;
+  }
+  return (
+    <FlatList
+      horizontal
+      data={places}
+      keyExtractor={getPlaceKey}
+      renderItem={({ item: place }) => (
+        <Chip
+          role="button"
+          icon={getLayerIcon(getPlaceLayers(place)[0])}
+          label={getPlaceTitle(place, language)}
+          onPress={() =>
+            dispatch(
+              placeSelected({ ...toPlaceReference(place), isFromMarker: true }),
+            )
+          }
+        />
+      )}
+      ListHeaderComponent={
+        <AppText variant="caption" color="textSecondary">
+          {t('map.colocatedCount', { placeCount: places.length })}
+        </AppText>
+      }
+      windowSize={5}
+      showsHorizontalScrollIndicator={false}
+      style={styles.row}
+      contentContainerStyle={styles.rowContent}
+    />
+  );
+}
+
+/** What the card says about `place` while no route is shown. */
+export function PlaceDetails({ place }: { place: Place }): ReactElement {
+  const { joinParts } = useFormatters();
+  const { venueName, address, area } = usePlaceTexts(place);
+  return (
+    <>
+      <LocationLine>
+        {joinParts([place.dataset === 'events' ? venueName : address, area])}
+      </LocationLine>
+      <ColocatedPlaces />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginHorizontal: -SPACING.lg },
+  rowContent: {
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+  },
+});

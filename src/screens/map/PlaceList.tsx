@@ -1,0 +1,128 @@
+import { useCallback, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { Banner } from '../../components/Banner';
+import { HighlightContext } from '../../components/Highlight';
+import { CardList } from '../../components/layout/CardList';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { getPlaceKey, toPlaceReference } from '../../domain/places';
+import { useFormatters } from '../../i18n/LocaleProvider';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import {
+  selectActiveLayers,
+  selectHasPlaces,
+  selectListedPlaces,
+} from '../../store/selectors/placeSelectors';
+import { selectIsOnline, selectLocation } from '../../store/slices/deviceSlice';
+import { mapLayersChanged } from '../../store/slices/filtersSlice';
+import {
+  mapKeywordChanged,
+  placeSelected,
+  selectIsSearchingPlaces,
+  selectMapKeyword,
+} from '../../store/slices/mapSlice';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
+import type { FeedStatus } from '../../types/feedStatus';
+import { MAP_LAYERS, type Place } from '../../types/map';
+import { ResultCount } from '../city/ListControls';
+import { ListPlaceholder } from '../city/ListPlaceholder';
+import { PlaceListCard } from './PlaceListCard';
+
+interface PlaceListProps {
+  feedStatus: FeedStatus;
+}
+
+function ListHeader({
+  feedStatus,
+  placeCount,
+}: PlaceListProps & { placeCount: number }): ReactElement {
+  const { t } = useTranslation();
+  const { joinParts } = useFormatters();
+  const isOnline = useAppSelector(selectIsOnline);
+  const location = useAppSelector(selectLocation);
+  return (
+    <>
+      {feedStatus.isStale && (
+        <View style={styles.banners}>
+          {!isOnline && (
+            <Banner
+              tone="info"
+              icon="map-outline"
+              message={t('map.needsConnection')}
+            />
+          )}
+          <OfflineBanner status={feedStatus} />
+        </View>
+      )}
+      <ResultCount
+        text={joinParts([
+          t('map.count', { count: placeCount }),
+          location ? t('map.nearestFirst') : undefined,
+        ])}
+      />
+    </>
+  );
+}
+
+export function PlaceList({ feedStatus }: PlaceListProps): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const places = useAppSelector(selectListedPlaces);
+  const hasPlaces = useAppSelector(selectHasPlaces);
+  const keyword = useAppSelector(selectMapKeyword);
+  const isSearching = useAppSelector(selectIsSearchingPlaces);
+  const activeLayers = useAppSelector(selectActiveLayers);
+
+  const handlePlacePress = useCallback(
+    (place: Place) => {
+      Keyboard.dismiss();
+      dispatch(placeSelected(toPlaceReference(place)));
+    },
+    [dispatch],
+  );
+
+  function clearFilters(): void {
+    dispatch(
+      isSearching ? mapKeywordChanged('') : mapLayersChanged([...MAP_LAYERS]),
+    );
+  }
+
+  return (
+    <HighlightContext value={keyword}>
+      <CardList
+        data={places}
+        keyExtractor={getPlaceKey}
+        renderItem={({ item }) => (
+          <PlaceListCard place={item} onPress={handlePlacePress} />
+        )}
+        feedStatus={feedStatus}
+        queryKey={JSON.stringify([activeLayers, keyword])}
+        keyboardDismissMode="on-drag"
+        ListHeaderComponent={
+          places.length > 0 ? (
+            <ListHeader feedStatus={feedStatus} placeCount={places.length} />
+          ) : null
+        }
+        ListFooterComponent={<View style={styles.buttonClearance} />}
+        ListEmptyComponent={
+          <ListPlaceholder
+            feedStatus={feedStatus}
+            isDatasetEmpty={!hasPlaces}
+            emptyState={{
+              illustration: 'worldMap',
+              title: t('map.empty.title'),
+              message: t('map.empty.message'),
+            }}
+            onClearFilters={clearFilters}
+          />
+        }
+      />
+    </HighlightContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  banners: { gap: SPACING.sm, paddingTop: SPACING.xs },
+  buttonClearance: { height: MIN_TOUCH_SIZE + SPACING.sm },
+});

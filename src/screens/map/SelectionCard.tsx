@@ -1,0 +1,106 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../../components/AppText';
+import { useAppSelector } from '../../store/hooks';
+import {
+  selectListedPlaces,
+  selectSelectedPlace,
+} from '../../store/selectors/placeSelectors';
+import {
+  selectMapSelection,
+  selectRouteOrigin,
+} from '../../store/slices/mapSlice';
+import type { Place } from '../../types/map';
+import { SaveButton } from '../shared/SaveButton';
+import { LayerBadges } from './LayerBadges';
+import { MapCard } from './MapCard';
+import { OriginStatus } from './OriginStatus';
+import { DeviceMapsButton, PlaceActions } from './PlaceActions';
+import { PlaceDetails } from './PlaceDetails';
+import { PlaceSchedule } from './PlaceSchedule';
+import { RouteDetails } from './RouteDetails';
+import { usePlaceTexts } from './usePlaceTexts';
+import type { RouteQuery } from './useRouteQuery';
+
+interface SelectionCardProps {
+  routeQuery: RouteQuery;
+  isMapAvailable: boolean;
+}
+
+function PlaceCard({
+  place,
+  ...routeProps
+}: SelectionCardProps & { place: Place }): ReactElement {
+  const { title } = usePlaceTexts(place);
+  const isRouting = useAppSelector(selectRouteOrigin) !== null;
+  return (
+    <MapCard
+      title={title}
+      headerControl={
+        <SaveButton
+          variant="plain"
+          dataset={place.dataset}
+          itemId={place.item.id}
+          title={title}
+        />
+      }
+      footer={
+        isRouting ? (
+          <DeviceMapsButton place={place} />
+        ) : (
+          <PlaceActions place={place} />
+        )
+      }
+    >
+      <LayerBadges place={place} />
+      <PlaceSchedule place={place} />
+      {isRouting ? (
+        <RouteDetails {...routeProps} />
+      ) : (
+        <PlaceDetails place={place} />
+      )}
+    </MapCard>
+  );
+}
+
+/** Shown until there is a start point from which to find the nearest room. */
+function NursingRoomCard({
+  isMapAvailable,
+}: Pick<SelectionCardProps, 'isMapAvailable'>): ReactElement {
+  const { t } = useTranslation();
+  const hasRooms = useAppSelector(selectListedPlaces).length > 0;
+  return (
+    <MapCard title={t('map.nursingRoom.title')}>
+      {hasRooms ? (
+        <OriginStatus
+          instruction={t(
+            isMapAvailable ? 'map.route.pickStart' : 'map.nursingRoom.pickRoom',
+          )}
+        />
+      ) : (
+        <AppText color="textSecondary">{t('map.nursingRoom.none')}</AppText>
+      )}
+    </MapCard>
+  );
+}
+
+export function SelectionCard(props: SelectionCardProps): ReactElement {
+  const { t } = useTranslation();
+  const selection = useAppSelector(selectMapSelection);
+  const place = useAppSelector(selectSelectedPlace);
+
+  if (place) {
+    return <PlaceCard place={place} {...props} />;
+  }
+  if (selection) {
+    return (
+      <MapCard title={t('common.noLongerListed.title')}>
+        <AppText color="textSecondary">
+          {t('common.noLongerListed.message')}
+        </AppText>
+      </MapCard>
+    );
+  }
+  return <NursingRoomCard isMapAvailable={props.isMapAvailable} />;
+}
