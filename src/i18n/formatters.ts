@@ -63,6 +63,8 @@ export interface Formatters {
   ): string;
   /** "Today, 12 January" or "3 December 2026". */
   formatFieldDate(date: CalendarDate): string;
+  /** `month` is from 1 to 12. */
+  formatMonthName(month: number): string;
   /** "today, 7:12" or "8 Jan, 7:12", in the phone's time zone. */
   formatTimestamp(timestamp: Timestamp): string;
   formatTime(time: TimeOfDay): string;
@@ -124,6 +126,10 @@ export function createFormatters(
             date: formatDate(date, 'dayAndMonth'),
           })
         : formatDate(date, 'full'),
+    formatMonthName: month =>
+      format(new Date(getYear(today), month - 1), 'LLLL', {
+        locale: DATE_LOCALES[language],
+      }),
     formatTimestamp(timestamp) {
       const date = toCalendarDate(timestamp);
       const time = format(timestamp, 'H:mm');

@@ -18,6 +18,11 @@ import { ProfilesScreen } from '../screens/profiles/ProfilesScreen';
 import { SalonDetailScreen } from '../screens/salons/SalonDetailScreen';
 import { SystemDetailScreen } from '../screens/systems/SystemDetailScreen';
 import { UrgentHelpScreen } from '../screens/systems/UrgentHelpScreen';
+import { CheckupEditorScreen } from '../screens/vaccines/editors/CheckupEditorScreen';
+import { VaccinationEditorScreen } from '../screens/vaccines/editors/VaccinationEditorScreen';
+import { VisitEditorScreen } from '../screens/vaccines/editors/VisitEditorScreen';
+import { VaccineDetailScreen } from '../screens/vaccines/VaccineDetailScreen';
+import { VaccineHistoryScreen } from '../screens/vaccines/VaccineHistoryScreen';
 import { useAppSelector } from '../store/hooks';
 import { selectIsFirstLaunch } from '../store/slices/usageSlice';
 import { useReducedMotion } from '../theme/motion';
@@ -71,6 +76,17 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="EventDetail" component={EventDetailScreen} />
           <Stack.Screen name="SalonDetail" component={SalonDetailScreen} />
           <Stack.Screen name="UrgentHelp" component={UrgentHelpScreen} />
+          <Stack.Screen name="VaccineDetail" component={VaccineDetailScreen} />
+          <Stack.Screen
+            name="VaccineHistory"
+            component={VaccineHistoryScreen}
+          />
+          <Stack.Screen
+            name="VaccinationEditor"
+            component={VaccinationEditorScreen}
+          />
+          <Stack.Screen name="VisitEditor" component={VisitEditorScreen} />
+          <Stack.Screen name="CheckupEditor" component={CheckupEditorScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

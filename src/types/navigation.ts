@@ -9,13 +9,15 @@ export type CitySection = 'systems' | 'events' | 'salons' | 'saved';
 
 export type NotificationsSection = 'inbox' | 'upcoming' | 'settings';
 
+export type VaccineSection = 'routine' | 'voluntary' | 'checkups';
+
 export type TabParamList = {
   Home: undefined;
   City: { section: CitySection } | undefined;
   /** Selects `place`, whether or not its layer is on. */
   Map: { place?: PlaceReference | 'nearestNursingRoom' } | undefined;
   Diary: undefined;
-  Vaccines: undefined;
+  Vaccines: { section: VaccineSection } | undefined;
 };
 
 export type RootStackParamList = {
@@ -42,6 +44,18 @@ export type RootStackParamList = {
   SystemDetail: { systemId: string };
   EventDetail: { eventId: string };
   SalonDetail: { salonId: string };
+  /** Shows the doses of the selected child. */
+  VaccineDetail: { vaccineId: string };
+  VaccineHistory: { childId: string };
+  /** Edits `recordId`, or records a dose; with neither, records a vaccination by name. */
+  VaccinationEditor: {
+    childId: string;
+    recordId?: string;
+    vaccineId?: string;
+    doseIndex?: number;
+  };
+  VisitEditor: { childId: string };
+  CheckupEditor: { childId: string; checkupId: string };
 };
 
 export type ScreenProps<Name extends keyof RootStackParamList> =

@@ -1,6 +1,7 @@
 import type { CalendarDate, Language } from '../../../src/types/common';
 import type { RecordCollections } from '../../../src/types/records';
 import { buildSampleProfiles } from './sampleProfiles';
+import { buildSampleVaccinations } from './sampleVaccinations';
 
 export const SCENARIOS = ['family', 'pregnancy', 'large'] as const;
 
@@ -20,5 +21,8 @@ export function buildScenarioRecords(
   }
   const children =
     scenario === 'large' ? [baby, preschooler, toddler] : [baby, preschooler];
-  return { profile: children };
+  return {
+    profile: children,
+    ...buildSampleVaccinations(children, today, language),
+  };
 }

@@ -7,6 +7,7 @@ import { PROFILE_SCENES } from './profileScenes';
 import { SALON_SCENES } from './salonScenes';
 import { SYSTEM_SCENES } from './systemScenes';
 import { TODAY_SCENES } from './todayScenes';
+import { VACCINE_SCENES } from './vaccineScenes';
 
 export const SCENES: Scene[] = [
   ...LAUNCH_SCENES,
@@ -17,4 +18,5 @@ export const SCENES: Scene[] = [
   ...SALON_SCENES,
   ...TODAY_SCENES,
   ...NOTIFICATION_SCENES,
+  ...VACCINE_SCENES,
 ];

@@ -8,6 +8,7 @@ import { DATASETS } from '../../types/feed';
 import { AreaTiles } from './AreaTiles';
 import { BirthSuggestion } from './BirthSuggestion';
 import { CancellationAlerts } from './CancellationAlerts';
+import { ComingUp } from './ComingUp';
 import { HomeHeader } from './HomeHeader';
 import { LatestNotices } from './LatestNotices';
 import { NotificationPermissionPrompt } from './NotificationPermissionPrompt';
@@ -30,6 +31,7 @@ export function HomeScreen(): ReactElement {
         <CancellationAlerts />
         <AreaTiles />
         <Shortcuts />
+        <ComingUp />
         <LatestNotices />
         <OpenSalonsSection />
         <WeekEventsSection />

@@ -120,6 +120,10 @@ export const common = {
     calendar: 'Calendar access is off. Allow it to add this date.',
   },
   photoSources: { camera: 'Camera', library: 'Library' },
+  dateErrors: {
+    beforeBirth: 'The date can’t be before the birth date, {{date}}.',
+    inFuture: 'The date can’t be in the future.',
+  },
   measurementErrors: {
     malformed: 'Enter a number, such as 7.5.',
     tooPrecise: 'Use one decimal place at most.',

@@ -14,6 +14,7 @@ import { saved } from './saved';
 import { settings } from './settings';
 import { systems } from './systems';
 import { urgentHelp } from './urgentHelp';
+import { vaccines } from './vaccines';
 
 export const en = {
   about,
@@ -32,4 +33,5 @@ export const en = {
   settings,
   systems,
   urgentHelp,
+  vaccines,
 };

@@ -111,6 +111,10 @@ export const common = {
     calendar: '予定を追加するには、カレンダーへのアクセスを許可してください。',
   },
   photoSources: { camera: 'カメラ', library: 'アルバム' },
+  dateErrors: {
+    beforeBirth: '生年月日（{{date}}）以降の日付を選んでください。',
+    inFuture: '未来の日付は選べません。',
+  },
   measurementErrors: {
     malformed: '「7.5」のように数字で入力してください。',
     tooPrecise: '小数点以下は1桁までにしてください。',

@@ -16,6 +16,7 @@ import { saved } from './saved';
 import { settings } from './settings';
 import { systems } from './systems';
 import { urgentHelp } from './urgentHelp';
+import { vaccines } from './vaccines';
 
 export const ja: Translation<typeof en> = {
   about,
@@ -34,4 +35,5 @@ export const ja: Translation<typeof en> = {
   settings,
   systems,
   urgentHelp,
+  vaccines,
 };
