@@ -18,6 +18,9 @@ import { getSessionKey, sortSessions, type Session } from './sessionOrder.js';
 
 type Salon = ContentItem<'salons'>;
 
+/** The dates of each schedule text in one window. Many salons share a schedule. */
+export type ScheduleCache = Map<string, string[]>;
+
 /** Even on Sunday, a weekly salon then has a session at least 75 days ahead. */
 const WINDOW_DAY_COUNT = 13 * 7;
 
@@ -58,14 +61,23 @@ function expandRules({ rules }: Schedule, window: DateRange): string[] {
   );
 }
 
-function expandSchedule(salon: Salon, window: DateRange): Session[] {
-  const { startTime, endTime } = salon;
-  const schedule = parseSchedule(salon.schedule ?? '');
+function expandSchedule(
+  salon: Salon,
+  window: DateRange,
+  cache: ScheduleCache,
+): Session[] {
+  const { schedule: scheduleText = '', startTime, endTime } = salon;
+  const schedule = parseSchedule(scheduleText);
   const closures = parseClosures(salon.closedOn ?? '');
   if (!schedule || !closures || !startTime || !endTime) {
     return [];
   }
-  return [...expandRules(schedule, window), ...schedule.dates]
+  const dates = cache.get(scheduleText) ?? [
+    ...expandRules(schedule, window),
+    ...schedule.dates,
+  ];
+  cache.set(scheduleText, dates);
+  return dates
     .filter(date => date >= window.firstDate && !isClosed(date, closures))
     .map(date => ({ date, startTime, endTime, status: 'scheduled' }));
 }
@@ -74,8 +86,12 @@ function expandSchedule(salon: Salon, window: DateRange): Session[] {
  * Lists the schedule's sessions and the salon's explicit `sessions`, in order.
  * An explicit session replaces a scheduled one with the same date and start.
  */
-export function listSessions(salon: Salon, window: DateRange): Session[] {
-  const sessions = [...expandSchedule(salon, window), ...salon.sessions];
+export function listSessions(
+  salon: Salon,
+  window: DateRange,
+  cache: ScheduleCache = new Map(),
+): Session[] {
+  const sessions = [...expandSchedule(salon, window, cache), ...salon.sessions];
   const sessionsByKey = new Map(
     sessions.map(session => [getSessionKey(session), session]),
   );

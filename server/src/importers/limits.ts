@@ -4,6 +4,7 @@ const MEGABYTE = 1024 * 1024;
 const MAX_FILE_MEGABYTES = 20;
 const MAX_WORKBOOK_MEGABYTES = 100;
 const MAX_SHEET_CELL_COUNT = 10_000_000;
+const MAX_LINE_LENGTH = 100_000;
 export const MAX_ROW_COUNT = 100_000;
 
 function assertAtMost(value: number, limit: number, unit: string): void {
@@ -32,4 +33,10 @@ export function assertSheetCellCount(cellCount: number): void {
 
 export function assertRowCount(rowCount: number): void {
   assertAtMost(rowCount, MAX_ROW_COUNT, 'rows');
+}
+
+export function assertLineLengths(text: string): void {
+  for (const [line] of text.matchAll(/[^\r\n]+/g)) {
+    assertAtMost(line.length, MAX_LINE_LENGTH, 'characters in a line');
+  }
 }

@@ -184,6 +184,12 @@ describe('limits', () => {
     );
   });
 
+  test('refuses a line over 100,000 characters', async () => {
+    await expect(publishCsv('notices', [','.repeat(100_001)])).rejects.toThrow(
+      'limit of 100,000 characters',
+    );
+  });
+
   test('refuses over 100,000 rows', async () => {
     await expect(
       publishCsv('notices', ['title', 'a\n'.repeat(100_001)]),

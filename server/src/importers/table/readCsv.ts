@@ -2,7 +2,7 @@ import { CsvError, parse, type Options } from 'csv-parse/sync';
 
 import { UsageError } from '../../errors.js';
 import { quoteValue } from '../candidate.js';
-import { MAX_ROW_COUNT } from '../limits.js';
+import { assertLineLengths, MAX_ROW_COUNT } from '../limits.js';
 import { HEADER_SEARCH_ROW_COUNT, type HeaderMatcher } from './tableHeader.js';
 
 const DELIMITERS = [',', '\t', ';'];
@@ -49,6 +49,7 @@ export function readCsv(
   headerMatcher: HeaderMatcher,
 ): string[][] {
   assertNoControlCharacter(text);
+  assertLineLengths(text);
   const content = Buffer.from(text);
   try {
     return parse(content, {

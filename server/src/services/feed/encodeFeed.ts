@@ -16,8 +16,20 @@ export interface EncodedFeed {
   bodies: Record<'identity' | 'gzip' | 'br', Buffer>;
 }
 
+/** Item by item: one string of a whole dataset raises the peak memory. */
+function serializeFeed(items: FeedItem[]): Buffer {
+  const itemBuffers = items.map((item, index) =>
+    Buffer.from((index > 0 ? ',' : '') + JSON.stringify(item)),
+  );
+  return Buffer.concat([
+    Buffer.from('{"items":['),
+    ...itemBuffers,
+    Buffer.from(']}'),
+  ]);
+}
+
 export async function encodeFeed(items: FeedItem[]): Promise<EncodedFeed> {
-  const identity = Buffer.from(JSON.stringify({ items }));
+  const identity = serializeFeed(items);
   const [gzipBody, brotliBody] = await Promise.all([
     compressWithGzip(identity, { level: constants.Z_BEST_COMPRESSION }),
     compressWithBrotli(identity, {

@@ -1,5 +1,9 @@
 import { addDays, toCityTime, toTimestamp } from '../../domain/cityTime.js';
-import { getSessionWindow, listSessions } from '../../domain/salonSessions.js';
+import {
+  getSessionWindow,
+  listSessions,
+  type ScheduleCache,
+} from '../../domain/salonSessions.js';
 import { getCancelledDatesBySalonId } from '../../repositories/cancellationRepository.js';
 import { listItems } from '../../repositories/contentRepository.js';
 import type { Database } from '../../repositories/database.js';
@@ -62,10 +66,11 @@ function buildSalonsView(
   { now, utcOffsetMinutes }: ViewTime,
 ): FeedView {
   const window = getSessionWindow(toCityTime(now, utcOffsetMinutes).date);
+  const cache: ScheduleCache = new Map();
   const items = salons.map((salon): FeedItem<'salons'> => {
     const { id, name, ward, address, lat, lon, notes, translations } = salon;
     const cancelledDates = cancelledDatesBySalonId.get(id) ?? [];
-    const sessions = listSessions(salon, window).map(session =>
+    const sessions = listSessions(salon, window, cache).map(session =>
       cancelledDates.includes(session.date)
         ? { ...session, status: 'cancelled' as const }
         : session,
