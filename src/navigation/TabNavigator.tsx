@@ -5,6 +5,7 @@ import { useLocationRefresh } from '../hooks/useLocationRefresh';
 import { CityScreen } from '../screens/city/CityScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MapScreen } from '../screens/map/MapScreen';
+import { VaccinesScreen } from '../screens/vaccines/VaccinesScreen';
 import type { TabParamList } from '../types/navigation';
 import { TabBar } from './TabBar';
 
@@ -20,6 +21,7 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="City" component={CityScreen} />
       <Tab.Screen name="Map" component={MapScreen} />
+      <Tab.Screen name="Vaccines" component={VaccinesScreen} />
     </Tab.Navigator>
   );
 }

@@ -76,7 +76,9 @@ function getDoseIntervalLimits(
       isLatestRecord ? daysAfterLatest : 0,
       position === 0 ? (dose.minDaysAfterFirstDose ?? 0) : 0,
     );
-    return [buildIntervalLimit('doseInterval', record, intervalDays)];
+    return intervalDays > 0
+      ? [buildIntervalLimit('doseInterval', record, intervalDays)]
+      : [];
   });
 }
 
