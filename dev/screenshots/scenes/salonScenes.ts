@@ -15,9 +15,10 @@ async function openDateSheet(context: SceneContext): Promise<void> {
   await context.pressControl('button', context.t('salons.date'));
 }
 
-async function openScheduledSalon(context: SceneContext): Promise<void> {
+async function openDailySalon(context: SceneContext): Promise<void> {
   await openSalons(context);
-  await context.pressControl('button', context.t('salons.states.scheduled'));
+  await context.page.getByRole('searchbox').fill('Odori Family Lounge');
+  await context.pressControl('button', context.t('salons.states.open'));
 }
 
 /** Which salon has its next session cancelled depends on the date, so this reads the feed. */
@@ -64,7 +65,7 @@ export const SALON_SCENES: Scene[] = [
       await context.page.getByRole('searchbox').fill('zeppelin');
     },
   },
-  { name: 'salons-detail', query, prepareScreen: openScheduledSalon },
+  { name: 'salons-detail', query, prepareScreen: openDailySalon },
   { name: 'salons-detail-cancelled', query, prepareScreen: openCancelledSalon },
   {
     name: 'salons-detail-schedule',
@@ -82,7 +83,7 @@ export const SALON_SCENES: Scene[] = [
       await context.page.route('**/feed/salons', route =>
         route.fulfill({ json: { items: [] } }),
       );
-      await openScheduledSalon(context);
+      await openDailySalon(context);
     },
   },
 ];

@@ -8,6 +8,7 @@ import {
   type DateRange,
 } from '../../domain/calendarDate';
 import { useFormatters } from '../../i18n/LocaleProvider';
+import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import type { CalendarDate } from '../../types/common';
 import { CalendarDay, type DayMarking } from './CalendarDay';
 import { MonthHeader } from './MonthHeader';
@@ -26,6 +27,8 @@ interface MonthCalendarProps {
   /** The calendar opens on the month in which this begins. */
   selection: DateRange | null;
   onPickDate: (date: CalendarDate) => void;
+  /** Reserves six weeks, so that a bottom sheet keeps its height between months. */
+  hasFixedHeight?: boolean;
   /** Describes the dot of `date` for screen readers; undefined means no dot. */
   getDotLabel?: (date: CalendarDate) => string | undefined;
 }
@@ -34,6 +37,7 @@ export function MonthCalendar({
   today,
   selection,
   onPickDate,
+  hasFixedHeight = false,
   getDotLabel,
 }: MonthCalendarProps): ReactElement {
   const { formatDate, joinParts } = useFormatters();
@@ -74,7 +78,7 @@ export function MonthCalendar({
         )}
         onDayPress={day => onPickDate(day.dateString)}
         theme={GRID_THEME}
-        style={styles.grid}
+        style={[styles.grid, hasFixedHeight && styles.sixWeeks]}
       />
     </View>
   );
@@ -82,4 +86,5 @@ export function MonthCalendar({
 
 const styles = StyleSheet.create({
   grid: { paddingLeft: 0, paddingRight: 0 },
+  sixWeeks: { height: 6 * MIN_TOUCH_SIZE },
 });

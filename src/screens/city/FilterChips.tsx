@@ -14,11 +14,15 @@ interface WardChipProps {
 
 export function WardChip({ wardIds, onChange }: WardChipProps): ReactElement {
   const { t } = useTranslation();
-  const { wardOptions } = useWards();
+  const { wardOptions, getWardName } = useWards();
+  // A selected ward that has left the feed stays listed, so that it can be deselected.
+  const removedOptions = wardIds
+    .filter(wardId => !wardOptions.some(({ value }) => value === wardId))
+    .map(wardId => ({ value: wardId, label: getWardName(wardId) }));
   return (
     <MultiSelectChip
       title={t('common.ward')}
-      options={wardOptions}
+      options={[...wardOptions, ...removedOptions]}
       values={wardIds}
       onChange={onChange}
     />

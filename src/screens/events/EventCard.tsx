@@ -21,7 +21,7 @@ import { EVENT_ART } from './eventArt';
 import { EventDateTile } from './EventDateTile';
 import { useEventSchedule } from './useEventSchedule';
 
-const COVER_HEIGHT = 104;
+const COVER_HEIGHT = 100;
 
 interface EventCardProps {
   event: Event;

@@ -20,10 +20,12 @@ export function EventDateTile({
 }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatDate, formatRelativeDate } = useFormatters();
+  const { formatDate } = useFormatters();
   const today = useAppSelector(selectCityDate);
   const showsLastDate = period.firstDate < today && period.lastDate >= today;
   const date = showsLastDate ? period.lastDate : period.firstDate;
+  const dayLabel =
+    date === today ? t('common.dates.today') : formatDate(date, 'weekday');
   // The cover has a fixed height, so the text grows less.
   const scaleLimit = { maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };
 
@@ -35,9 +37,7 @@ export function EventDateTile({
         style={styles.weekday}
         {...scaleLimit}
       >
-        {showsLastDate
-          ? t('events.until')
-          : formatRelativeDate(date, 'weekday', today)}
+        {showsLastDate ? t('events.until') : dayLabel}
       </AppText>
       <AppText variant="title" style={styles.day} {...scaleLimit}>
         {getDay(date)}
@@ -52,12 +52,11 @@ export function EventDateTile({
 const styles = StyleSheet.create({
   tile: {
     position: 'absolute',
-    top: SPACING.md,
-    left: SPACING.md,
+    top: SPACING.sm,
+    left: SPACING.sm,
     alignItems: 'center',
     minWidth: 54,
-    paddingHorizontal: SPACING.sm,
-    paddingVertical: 6,
+    padding: 6,
     borderRadius: RADIUS.small,
   },
   weekday: { textTransform: 'uppercase' },

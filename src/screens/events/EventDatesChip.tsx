@@ -71,6 +71,7 @@ export function EventDatesChip({
             {t('events.rangeHint')}
           </AppText>
           <MonthCalendar
+            hasFixedHeight
             today={today}
             selection={resolveDateRange(dates, today)}
             onPickDate={date => onChange(applyPickedDate(dates, date))}

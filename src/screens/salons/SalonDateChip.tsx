@@ -54,6 +54,7 @@ export function SalonDateChip({
           }
         >
           <MonthCalendar
+            hasFixedHeight
             today={today}
             selection={date ? { from: date, to: date } : null}
             onPickDate={confirmDate}

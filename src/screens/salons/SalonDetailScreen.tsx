@@ -43,7 +43,8 @@ interface SalonDetailProps {
 
 function SalonDetail({ salon, feedStatus }: SalonDetailProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDate, formatTimeRange, joinParts } = useFormatters();
+  const { formatDate, formatRelativeDate, formatTimeRange, joinParts } =
+    useFormatters();
   const formatSession = useSessionFormatter();
   const { getWardName } = useWards();
   const { shareLines } = useExternalApps();
@@ -51,7 +52,6 @@ function SalonDetail({ salon, feedStatus }: SalonDetailProps): ReactElement {
   const now = useAppSelector(selectCityTime);
   const nextSession = findNextSession(salon, now);
   const availableSession = findAvailableSession(salon.sessions, now);
-  const wardName = getWardName(salon.ward);
 
   function shareSalon(): Promise<void> {
     // An absolute date, since the text may be read on another day.
@@ -61,19 +61,18 @@ function SalonDetail({ salon, feedStatus }: SalonDetailProps): ReactElement {
         formatDate(availableSession.date, 'long'),
         formatTimeRange(availableSession.startTime, availableSession.endTime),
       ]);
-    return shareLines([salon.name, sessionText, salon.address ?? wardName]);
+    return shareLines([
+      salon.name,
+      sessionText,
+      salon.address ?? getWardName(salon.ward),
+    ]);
   }
 
   return (
     <DetailScreen
       art={getSalonArt(salon)}
       title={salon.name}
-      badges={
-        <>
-          <Badge tone="primary" label={t('salons.kind')} />
-          <Badge tone="neutral" label={wardName} />
-        </>
-      }
+      badges={<Badge tone="primary" label={t('salons.kind')} />}
       feedStatus={feedStatus}
       headerControls={
         <>
@@ -110,8 +109,15 @@ function SalonDetail({ salon, feedStatus }: SalonDetailProps): ReactElement {
         <ListGroup>
           <ListRow
             icon="clock-outline"
-            title={formatSession(availableSession)}
-            subtitle={t('salons.nextSession')}
+            title={formatRelativeDate(
+              availableSession.date,
+              'medium',
+              now.date,
+            )}
+            subtitle={formatTimeRange(
+              availableSession.startTime,
+              availableSession.endTime,
+            )}
             trailing={<SessionBadge session={availableSession} />}
           />
         </ListGroup>

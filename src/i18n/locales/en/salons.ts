@@ -18,7 +18,6 @@ export const salons = {
     message: 'The city hasn’t published any yet. Pull down to check again.',
   },
   kind: 'Parent and child salon',
-  nextSession: 'Next session',
   cancellation: '{{session}} is cancelled.',
   notes: 'Notes',
   schedule: 'Next {{dayCount}} days',

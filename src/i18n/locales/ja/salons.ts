@@ -18,7 +18,6 @@ export const salons = {
       '市が公開すると、ここに表示されます。画面を下に引くと更新できます。',
   },
   kind: '子育てサロン',
-  nextSession: '直近の開催',
   cancellation: '{{session}}は中止になりました。',
   notes: 'ご案内',
   schedule: '{{dayCount}}日間の開催予定',
