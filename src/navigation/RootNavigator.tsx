@@ -16,6 +16,7 @@ import { ChildEditorScreen } from '../screens/profiles/ChildEditorScreen';
 import { PregnancyEditorScreen } from '../screens/profiles/PregnancyEditorScreen';
 import { ProfilesScreen } from '../screens/profiles/ProfilesScreen';
 import { SalonDetailScreen } from '../screens/salons/SalonDetailScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
 import { SystemDetailScreen } from '../screens/systems/SystemDetailScreen';
 import { UrgentHelpScreen } from '../screens/systems/UrgentHelpScreen';
 import { CheckupEditorScreen } from '../screens/vaccines/editors/CheckupEditorScreen';
@@ -87,6 +88,7 @@ export function RootNavigator(): ReactElement {
           />
           <Stack.Screen name="VisitEditor" component={VisitEditorScreen} />
           <Stack.Screen name="CheckupEditor" component={CheckupEditorScreen} />
+          <Stack.Screen name="Search" component={SearchScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

@@ -41,6 +41,7 @@ export type RootStackParamList = {
   Notifications: { section: NotificationsSection } | undefined;
   NoticeDetail: { noticeId: string };
   UrgentHelp: undefined;
+  Search: undefined;
   SystemDetail: { systemId: string };
   EventDetail: { eventId: string };
   SalonDetail: { salonId: string };

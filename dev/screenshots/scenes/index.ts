@@ -5,6 +5,7 @@ import { LAUNCH_SCENES } from './launchScenes';
 import { NOTIFICATION_SCENES } from './notificationScenes';
 import { PROFILE_SCENES } from './profileScenes';
 import { SALON_SCENES } from './salonScenes';
+import { SEARCH_SCENES } from './searchScenes';
 import { SYSTEM_SCENES } from './systemScenes';
 import { TODAY_SCENES } from './todayScenes';
 import { VACCINE_SCENES } from './vaccineScenes';
@@ -19,4 +20,5 @@ export const SCENES: Scene[] = [
   ...TODAY_SCENES,
   ...NOTIFICATION_SCENES,
   ...VACCINE_SCENES,
+  ...SEARCH_SCENES,
 ];

@@ -15,6 +15,9 @@ async function openChildAllowance(context: SceneContext): Promise<void> {
 
 export const SYSTEM_SCENES: Scene[] = [
   ...buildListStateScenes('systems', 'systems', openSystems),
+  ...buildListStateScenes('urgent-help', 'systems', ({ pressControl, t }) =>
+    pressControl('button', t('urgentHelp.title')),
+  ),
   {
     name: 'systems-filter-sheet',
     query,

@@ -9,6 +9,7 @@ import type { IllustrationName } from '../../theme/illustrations';
 import type { CitySection, TabScreenProps } from '../../types/navigation';
 import { EventList } from '../events/EventList';
 import { SalonList } from '../salons/SalonList';
+import { SavedList } from '../saved/SavedList';
 import { SystemList } from '../systems/SystemList';
 
 interface Section {
@@ -21,6 +22,7 @@ const SECTIONS: [Section, ...Section[]] = [
   { value: 'systems', illustration: 'handshake', List: SystemList },
   { value: 'events', illustration: 'balloon', List: EventList },
   { value: 'salons', illustration: 'teddyBear', List: SalonList },
+  { value: 'saved', illustration: 'sparklingHeart', List: SavedList },
 ];
 
 export function CityScreen({

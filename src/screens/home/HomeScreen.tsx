@@ -10,6 +10,7 @@ import { BirthSuggestion } from './BirthSuggestion';
 import { CancellationAlerts } from './CancellationAlerts';
 import { ComingUp } from './ComingUp';
 import { HomeHeader } from './HomeHeader';
+import { HomeSearchButton } from './HomeSearchButton';
 import { LatestNotices } from './LatestNotices';
 import { NotificationPermissionPrompt } from './NotificationPermissionPrompt';
 import { ProfileBanners } from './ProfileBanners';
@@ -29,6 +30,7 @@ export function HomeScreen(): ReactElement {
         <BirthSuggestion />
         <NotificationPermissionPrompt />
         <CancellationAlerts />
+        <HomeSearchButton />
         <AreaTiles />
         <Shortcuts />
         <ComingUp />

@@ -3,15 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../components/feedback/ToastProvider';
 import { IconButton, type IconButtonProps } from '../../components/IconButton';
+import type { SavableItem } from '../../domain/savedItems';
 import { useDependencies } from '../../ports/dependencies';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSavedItem } from '../../store/selectors/savedSelectors';
 import { toggleSavedItem } from '../../store/thunks/savedThunks';
 import { useTheme } from '../../theme/theme';
-import type { SavedItem } from '../../types/records';
 
-type SaveButtonProps = Pick<SavedItem, 'dataset' | 'itemId' | 'title'> &
-  Pick<IconButtonProps, 'variant'>;
+type SaveButtonProps = SavableItem & Pick<IconButtonProps, 'variant'>;
 
 /** The heart that adds a feed item to Saved or removes it. */
 export function SaveButton({

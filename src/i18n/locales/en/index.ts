@@ -11,6 +11,7 @@ import { notifications } from './notifications';
 import { profiles } from './profiles';
 import { salons } from './salons';
 import { saved } from './saved';
+import { search } from './search';
 import { settings } from './settings';
 import { systems } from './systems';
 import { urgentHelp } from './urgentHelp';
@@ -34,4 +35,5 @@ export const en = {
   systems,
   urgentHelp,
   vaccines,
+  search,
 };

@@ -13,6 +13,7 @@ import { notifications } from './notifications';
 import { profiles } from './profiles';
 import { salons } from './salons';
 import { saved } from './saved';
+import { search } from './search';
 import { settings } from './settings';
 import { systems } from './systems';
 import { urgentHelp } from './urgentHelp';
@@ -36,4 +37,5 @@ export const ja: Translation<typeof en> = {
   systems,
   urgentHelp,
   vaccines,
+  search,
 };
