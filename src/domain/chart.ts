@@ -23,14 +23,18 @@ export interface Bounds {
   bottom: number;
 }
 
+const EMPTY_AXIS: Axis = { min: 0, max: 100, step: 20 };
 const TICK_STEPS = [1, 2, 5, 10, 20];
 const WIDEST_TICK_STEP = 50;
 const MAX_INTERVAL_COUNT = 6;
 /** Keeps a value off the edge of the plot, and gives a single value a range. */
 const VALUE_PADDING = 0.1;
 
-/** Builds an axis with round ticks that holds all of the non-empty `values`. */
+/** Builds an axis with round ticks that holds all of `values`. */
 export function buildValueAxis(values: readonly number[]): Axis {
+  if (values.length === 0) {
+    return EMPTY_AXIS;
+  }
   const min = Math.min(...values) - VALUE_PADDING;
   const max = Math.max(...values) + VALUE_PADDING;
   const step =

@@ -7,6 +7,7 @@ import { usePreferenceFailureToast } from '../hooks/usePreferenceFailureToast';
 import { DiaryEntryEditorScreen } from '../screens/diary/editor/DiaryEntryEditorScreen';
 import { PregWeightEditorScreen } from '../screens/diary/editor/PregWeightEditorScreen';
 import { PhotoViewerScreen } from '../screens/diary/photos/PhotoViewerScreen';
+import { DiarySearchScreen } from '../screens/diary/timeline/DiarySearchScreen';
 import { EventDetailScreen } from '../screens/events/EventDetailScreen';
 import { FirstLaunchScreen } from '../screens/launch/FirstLaunchScreen';
 import { NoticeDetailScreen } from '../screens/notifications/NoticeDetailScreen';
@@ -66,6 +67,7 @@ export function RootNavigator(): ReactElement {
             name="DiaryEntryEditor"
             component={DiaryEntryEditorScreen}
           />
+          <Stack.Screen name="DiarySearch" component={DiarySearchScreen} />
           <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
           <Stack.Screen
             name="PregWeightEditor"

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useLocationRefresh } from '../hooks/useLocationRefresh';
 import { CityScreen } from '../screens/city/CityScreen';
+import { DiaryScreen } from '../screens/diary/DiaryScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MapScreen } from '../screens/map/MapScreen';
 import { VaccinesScreen } from '../screens/vaccines/VaccinesScreen';
@@ -21,6 +22,7 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="City" component={CityScreen} />
       <Tab.Screen name="Map" component={MapScreen} />
+      <Tab.Screen name="Diary" component={DiaryScreen} />
       <Tab.Screen name="Vaccines" component={VaccinesScreen} />
     </Tab.Navigator>
   );

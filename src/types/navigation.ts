@@ -35,6 +35,7 @@ export type RootStackParamList = {
     date?: CalendarDate;
     text?: string;
   };
+  DiarySearch: { childId: string; autoFocus: boolean };
   PhotoViewer: { fileNames: string[]; initialIndex: number; caption?: string };
   /** Edits `weightId`, or adds a weight. */
   PregWeightEditor: { profileId: string; weightId?: string };

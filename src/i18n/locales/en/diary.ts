@@ -12,7 +12,7 @@ export const diary = {
   timeline: {
     openSearch: 'Search the diary',
     openFilter: 'Filter by type',
-    closeSearch: 'Close search',
+    searchTitle: '{{name}}’s diary',
     keyword: 'Search entries',
     allTypes: 'All',
     count_one: '{{count}} entry',
@@ -97,7 +97,7 @@ export const diary = {
     editWeight: 'Edit weight',
     latestWeight: 'Latest weight',
     gain: 'Gain',
-    gainBaseline: 'From {{value}}',
+    gainBaseline: 'In this pregnancy',
     week: 'Week of pregnancy',
     graphLabel: 'Pregnancy weight graph. The same values are listed below.',
     legend: {

@@ -12,7 +12,7 @@ export const diary = {
   timeline: {
     openSearch: '日記を検索',
     openFilter: '種類で絞り込む',
-    closeSearch: '検索を閉じる',
+    searchTitle: '{{name}}の日記を探す',
     keyword: 'キーワードで探す',
     allTypes: 'すべて',
     count_other: '{{count}}件',
@@ -93,7 +93,7 @@ export const diary = {
     editWeight: '体重を編集',
     latestWeight: '最新の体重',
     gain: '増加量',
-    gainBaseline: '妊娠前 {{value}}',
+    gainBaseline: '妊娠前から',
     week: '妊娠週数',
     graphLabel: '妊娠中の体重グラフ。同じ値を下の一覧で確認できます。',
     legend: {

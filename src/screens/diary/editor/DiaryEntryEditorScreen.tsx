@@ -24,6 +24,7 @@ import { deleteRecords } from '../../../store/thunks/recordThunks';
 import type { ScreenProps } from '../../../types/navigation';
 import { DIARY_ENTRY_TYPES, type DiaryEntry } from '../../../types/records';
 import { ENTRY_TYPE_STYLES } from '../entryTypeStyles';
+import { useChildSnapshot } from '../useChildSnapshot';
 import { EntryPhotosField } from './EntryPhotosField';
 import { MeasurementFields } from './MeasurementFields';
 import { MilestoneSuggestions } from './MilestoneSuggestions';
@@ -42,12 +43,7 @@ export function DiaryEntryEditorScreen({
   const entry = useStateSnapshot(state =>
     selectRecordById(state, 'diaryEntry', entryId),
   );
-  const child = useStateSnapshot(state =>
-    selectRecordById(state, 'profile', childId),
-  );
-  if (child?.kind !== 'child') {
-    throw new Error(`childId ${childId} does not identify a child profile`);
-  }
+  const child = useChildSnapshot(childId);
 
   const editor = useEditor({
     schema: useEntrySchema({ from: child.birthDate, to: today }, entry?.date),
