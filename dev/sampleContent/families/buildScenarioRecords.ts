@@ -6,6 +6,7 @@ import {
   generateDiaryEntries,
 } from './sampleDiary';
 import { buildSampleProfiles } from './sampleProfiles';
+import { buildSampleSavedItems } from './sampleSavedItems';
 import { buildSampleVaccinations } from './sampleVaccinations';
 
 export const SCENARIOS = ['family', 'pregnancy', 'large'] as const;
@@ -40,6 +41,7 @@ export function buildScenarioRecords(
         ];
   return {
     profile: children,
+    savedItem: buildSampleSavedItems(today, language),
     diaryEntry,
     ...buildSampleVaccinations(children, today, language),
   };
