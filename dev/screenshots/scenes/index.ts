@@ -2,6 +2,7 @@ import type { Scene } from '../scene';
 import { EVENT_SCENES } from './eventScenes';
 import { HOME_SCENES } from './homeScenes';
 import { LAUNCH_SCENES } from './launchScenes';
+import { MAP_SCENES } from './mapScenes';
 import { NOTIFICATION_SCENES } from './notificationScenes';
 import { PROFILE_SCENES } from './profileScenes';
 import { SALON_SCENES } from './salonScenes';
@@ -21,4 +22,5 @@ export const SCENES: Scene[] = [
   ...NOTIFICATION_SCENES,
   ...VACCINE_SCENES,
   ...SEARCH_SCENES,
+  ...MAP_SCENES,
 ];
