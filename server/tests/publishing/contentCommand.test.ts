@@ -67,6 +67,20 @@ test('validate lists the changes and publishes nothing', async () => {
   expect(await listStoredIds('notices')).toEqual([]);
 });
 
+test.each([
+  ['validate notices notices.json', '0 to be removed'],
+  ['validate notices notices.json --skip-invalid-rows', '1 to be removed'],
+])('"%s" reports an invalid item as %s', async (commandLine, expectedText) => {
+  await publishItems('notices', buildNotices('a', 'b'));
+  const filePath = await writeItemsFile('notices', [
+    buildNotice({ id: 'a' }),
+    buildNotice({ id: 'b', title: '' }),
+  ]);
+  expect((await runContent(commandLine, filePath)).stdout).toContain(
+    expectedText,
+  );
+});
+
 test('history lists publications, newest first', async () => {
   await publishItems('notices', buildNotices('a'));
   const { stdout } = await runContent('history');

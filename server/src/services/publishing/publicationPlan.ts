@@ -48,8 +48,9 @@ function indexByKey(items: ContentItem[]): Map<string, ContentItem> {
 function diffItems(
   previousItemsByKey: Map<string, ContentItem>,
   items: ContentItem[],
+  retainedKeys: string[],
 ): ItemChanges {
-  const keys = new Set(items.map(getItemKey));
+  const keys = new Set([...items.map(getItemKey), ...retainedKeys]);
   return {
     added: items.filter(item => !previousItemsByKey.has(getItemKey(item))),
     changed: items.filter(item => {
@@ -92,15 +93,17 @@ export async function planPublication(
   const { dataset, source, candidates } = request;
   const previousItems = await listItems(transaction, dataset, source);
   const previousItemsByKey = indexByKey(previousItems);
-  const { items, errors } = validateCandidates(candidates, {
+  const { items, errors, invalidItemKeys } = validateCandidates(candidates, {
     ...request,
     previousItemsByKey,
     publicationTime: new Date().toISOString(),
     wardIds: (await listItems(transaction, 'wards')).map(({ id }) => id),
     sourcesByItemKey: await getSourcesByItemKey(transaction, dataset),
   });
-  const changes = diffItems(previousItemsByKey, items);
   const maySkipErrors = request.skipInvalidRows && items.length > 0;
+  // An invalid item counts as removed only if it is skipped.
+  const retainedKeys = maySkipErrors ? [] : invalidItemKeys;
+  const changes = diffItems(previousItemsByKey, items, retainedKeys);
   const refusal =
     errors.length > 0 && !maySkipErrors
       ? `invalid items: ${candidates.length - items.length} of ${candidates.length}`

@@ -31,6 +31,7 @@ interface ValidationResult {
   /** The valid items. */
   items: ContentItem[];
   errors: ItemError[];
+  invalidItemKeys: string[];
 }
 
 interface FieldIssue {
@@ -125,7 +126,11 @@ export function validateCandidates(
   context: ValidationContext,
 ): ValidationResult {
   const schema = PUBLICATION_SCHEMAS[context.dataset];
-  const result: ValidationResult = { items: [], errors: [] };
+  const result: ValidationResult = {
+    items: [],
+    errors: [],
+    invalidItemKeys: [],
+  };
   const candidatesByKey = new Map<string, Candidate>();
 
   for (const candidate of candidates) {
@@ -143,6 +148,8 @@ export function validateCandidates(
     errors.forEach(itemError => result.errors.push(itemError));
     if (item && errors.length === 0) {
       result.items.push(item);
+    } else {
+      result.invalidItemKeys.push(key);
     }
   }
   return result;
