@@ -31,8 +31,18 @@ export function useOpenTarget(): (target: NotificationTarget) => void {
         case 'salon':
           navigation.navigate('SalonDetail', { salonId: target.itemId });
           break;
-        default:
-          navigation.navigate('Tabs', { screen: 'Vaccines' }, { pop: true });
+        case 'vaccine':
+          navigation.navigate('VaccineDetail', { vaccineId: target.itemId });
+          break;
+        case 'vaccines':
+        case 'checkups': {
+          const section = target.kind === 'checkups' ? 'checkups' : 'routine';
+          navigation.navigate(
+            'Tabs',
+            { screen: 'Vaccines', params: { section } },
+            { pop: true },
+          );
+        }
       }
     },
     [navigation, store],

@@ -9,11 +9,13 @@ import { MapScreen } from '../screens/map/MapScreen';
 import { VaccinesScreen } from '../screens/vaccines/VaccinesScreen';
 import type { TabParamList } from '../types/navigation';
 import { TabBar } from './TabBar';
+import { useNotificationPresses } from './useNotificationPresses';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
   useLocationRefresh();
+  useNotificationPresses();
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
