@@ -7,11 +7,16 @@ import { systemClock } from '../../src/adapters/systemClock';
 import { toCalendarDate } from '../../src/domain/calendarDate';
 import type { AppDependencies } from '../../src/ports/dependencies';
 import type { Databases } from '../../src/ports/storage';
+import { serializeState } from '../../src/store/persistence';
 import { createFakeDependencies } from '../fakes/createFakeDependencies';
 import { createFakePhotoPicker } from '../fakes/fakePhotos';
 import { buildScenarioRecords } from '../sampleContent/families/buildScenarioRecords';
 import { seedPhone } from '../sampleContent/families/seedPhone';
 import { createBrowserFileSystem } from './browserFileSystem';
+import {
+  createBrowserPermissions,
+  createBrowserScheduler,
+} from './browserNotifications';
 import { createBrowserStorage } from './browserStorage';
 import { BrowserDatePicker, BrowserLinearGradient } from './browserViews';
 import { drawSamplePhoto } from './drawSamplePhoto';
@@ -68,6 +73,10 @@ export async function createPreviewDependencies({
       drawSamplePhoto,
     );
     fakes.permissions.requested.add('location').add('notifications');
+    await databases.preferences.setItem(
+      'inbox',
+      serializeState({ permissionPrompt: 'requested' }),
+    );
   } else {
     databases.records = createBrowserStorage('records');
     databases.preferences = createBrowserStorage('preferences');
@@ -83,8 +92,10 @@ export async function createPreviewDependencies({
     deviceLocale: { getLanguage: () => language },
     linkOpener,
     logger: consoleLogger,
+    permissions: createBrowserPermissions(fakes.permissions),
     photoPicker: createFakePhotoPicker(fileSystem, drawSamplePhoto),
     router: createHttpRouter(fakes.apiClient),
+    scheduler: createBrowserScheduler(fakes.scheduler, fakes.permissions),
     datePicker: { presentation: 'inline', Component: BrowserDatePicker },
     LinearGradient: BrowserLinearGradient,
     MapView: map === 'none' ? null : BrowserMapView,

@@ -42,3 +42,18 @@ input,
 textarea {
   outline: none;
 }
+
+/* Stands in for a system notification. */
+.notification-banner {
+  position: fixed;
+  inset: 8px 8px auto;
+  z-index: 1;
+  padding: 18px 16px;
+  border: 0;
+  border-radius: 18px;
+  background: light-dark(#f2f2f7, #3a3a3c);
+  box-shadow: 0 4px 20px rgb(0 0 0 / 25%);
+  font: 600 15px system-ui;
+  text-align: start;
+  cursor: pointer;
+}
