@@ -18,6 +18,13 @@ import { PregnancyEditorScreen } from '../screens/profiles/PregnancyEditorScreen
 import { ProfilesScreen } from '../screens/profiles/ProfilesScreen';
 import { SalonDetailScreen } from '../screens/salons/SalonDetailScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
+import { AboutScreen } from '../screens/settings/AboutScreen';
+import { DeleteDataScreen } from '../screens/settings/DeleteDataScreen';
+import { ExportScreen } from '../screens/settings/ExportScreen';
+import { LicensesScreen } from '../screens/settings/LicensesScreen';
+import { LicenseTextScreen } from '../screens/settings/LicenseTextScreen';
+import { RestoreScreen } from '../screens/settings/RestoreScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SystemDetailScreen } from '../screens/systems/SystemDetailScreen';
 import { UrgentHelpScreen } from '../screens/systems/UrgentHelpScreen';
 import { CheckupEditorScreen } from '../screens/vaccines/editors/CheckupEditorScreen';
@@ -91,7 +98,15 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="VisitEditor" component={VisitEditorScreen} />
           <Stack.Screen name="CheckupEditor" component={CheckupEditorScreen} />
           <Stack.Screen name="Search" component={SearchScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Export" component={ExportScreen} />
+          <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
+          <Stack.Screen name="About" component={AboutScreen} />
+          <Stack.Screen name="Licenses" component={LicensesScreen} />
+          <Stack.Screen name="LicenseText" component={LicenseTextScreen} />
         </Stack.Group>
+        {/* Outside the group, because a restore itself ends First launch. */}
+        <Stack.Screen name="Restore" component={RestoreScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

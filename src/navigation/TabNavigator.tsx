@@ -9,6 +9,7 @@ import { MapScreen } from '../screens/map/MapScreen';
 import { VaccinesScreen } from '../screens/vaccines/VaccinesScreen';
 import type { TabParamList } from '../types/navigation';
 import { TabBar } from './TabBar';
+import { useBackupNote } from './useBackupNote';
 import { useNotificationPresses } from './useNotificationPresses';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -16,6 +17,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 export function TabNavigator(): ReactElement {
   useLocationRefresh();
   useNotificationPresses();
+  useBackupNote();
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}

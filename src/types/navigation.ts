@@ -58,6 +58,13 @@ export type RootStackParamList = {
   };
   VisitEditor: { childId: string };
   CheckupEditor: { childId: string; checkupId: string };
+  Settings: undefined;
+  Export: undefined;
+  Restore: undefined;
+  DeleteData: undefined;
+  About: undefined;
+  Licenses: undefined;
+  LicenseText: { name: string; text: string };
 };
 
 export type ScreenProps<Name extends keyof RootStackParamList> =

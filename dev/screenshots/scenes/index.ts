@@ -7,6 +7,7 @@ import { NOTIFICATION_SCENES } from './notificationScenes';
 import { PROFILE_SCENES } from './profileScenes';
 import { SALON_SCENES } from './salonScenes';
 import { SEARCH_SCENES } from './searchScenes';
+import { SETTINGS_SCENES } from './settingsScenes';
 import { SYSTEM_SCENES } from './systemScenes';
 import { TODAY_SCENES } from './todayScenes';
 import { VACCINE_SCENES } from './vaccineScenes';
@@ -23,4 +24,5 @@ export const SCENES: Scene[] = [
   ...VACCINE_SCENES,
   ...SEARCH_SCENES,
   ...MAP_SCENES,
+  ...SETTINGS_SCENES,
 ];

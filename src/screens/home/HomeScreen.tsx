@@ -9,6 +9,7 @@ import { AreaTiles } from './AreaTiles';
 import { BirthSuggestion } from './BirthSuggestion';
 import { CancellationAlerts } from './CancellationAlerts';
 import { ComingUp } from './ComingUp';
+import { ExportSuggestion } from './ExportSuggestion';
 import { HomeHeader } from './HomeHeader';
 import { HomeSearchButton } from './HomeSearchButton';
 import { LatestNotices } from './LatestNotices';
@@ -37,6 +38,7 @@ export function HomeScreen(): ReactElement {
         <LatestNotices />
         <OpenSalonsSection />
         <WeekEventsSection />
+        <ExportSuggestion />
       </ScrollContent>
     </Screen>
   );

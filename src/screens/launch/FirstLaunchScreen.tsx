@@ -69,6 +69,13 @@ export function FirstLaunchScreen({
           label={t('profiles.add.pregnancy')}
           onPress={() => navigation.navigate('PregnancyEditor')}
         />
+        <Button
+          variant="text"
+          isCompact
+          icon="backup-restore"
+          label={t('backup.restore.title')}
+          onPress={() => navigation.navigate('Restore')}
+        />
       </ScrollContent>
     </Screen>
   );

@@ -1,0 +1,206 @@
+import { strToU8, zipSync } from 'fflate';
+
+import { addDays } from '../../../src/domain/calendarDate';
+import { flattenRecords, getPhotoFileNames } from '../../../src/domain/records';
+import {
+  MANIFEST_PATH,
+  PHOTOS_PATH,
+  RECORDS_PATH,
+  serializeManifest,
+} from '../../../src/services/backup/backupFormat';
+import { serializeRecord } from '../../../src/services/recordRepository';
+import type { TaggedRecord } from '../../../src/types/records';
+import { DEFAULT_SETTINGS } from '../../../src/types/settings';
+import { buildScenarioRecords } from '../../sampleContent/families/buildScenarioRecords';
+import { buildSampleProfiles } from '../../sampleContent/families/sampleProfiles';
+import type { Scene, SceneContext } from '../scene';
+
+type Step = (context: SceneContext) => Promise<unknown>;
+type ZipFiles = Record<string, string>;
+
+const FAMILY = { scenario: 'family' } as const;
+
+function buildScene(name: string, query: Scene['query'], steps: Step[]): Scene {
+  return {
+    name: `settings-${name}`,
+    query,
+    async prepareScreen(context) {
+      for (const runStep of steps) {
+        await runStep(context);
+      }
+    },
+  };
+}
+
+function pressButton(getName: (t: SceneContext['t']) => string): Step {
+  // The screens below stay mounted, so the last match is the visible one.
+  return ({ page, t }) =>
+    page
+      .getByRole('button', { name: getName(t) })
+      .last()
+      .click();
+}
+
+function buildBackupFiles(records: TaggedRecord[], today: string): ZipFiles {
+  const photoFileNames = records.flatMap(getPhotoFileNames);
+  return {
+    ...Object.fromEntries(
+      photoFileNames.map(name => [`${PHOTOS_PATH}/${name}`, name]),
+    ),
+    [RECORDS_PATH]: records.map(serializeRecord).join('\n'),
+    [MANIFEST_PATH]: serializeManifest({
+      exportedAt: `${today}T00:00:00.000Z`,
+      settings: { ...DEFAULT_SETTINGS, ward: 'chuo' },
+      recordCount: records.length,
+      photoFileNames,
+      unreadableRecords: {},
+    }),
+  };
+}
+
+function buildFamilyBackup({ today, language }: SceneContext): ZipFiles {
+  return buildBackupFiles(
+    flattenRecords(buildScenarioRecords('family', today, language)),
+    today,
+  );
+}
+
+function buildConflictingBackup({ today, language }: SceneContext): ZipFiles {
+  const { baby, preschooler, toddler } = buildSampleProfiles(today, language);
+  const birthDate = addDays(baby.birthDate, -1);
+  const records = flattenRecords({
+    profile: [{ ...baby, birthDate }, preschooler, toddler],
+    vaccinationRecord: [
+      { id: 'at-birth', childId: baby.id, vaccineName: 'HBV', date: birthDate },
+    ],
+  });
+  return buildBackupFiles(records, today);
+}
+
+function chooseZip(
+  buildFiles: (context: SceneContext) => ZipFiles,
+  maxByteCount?: number,
+): Step {
+  return async context => {
+    const entries = Object.entries(buildFiles(context)).map(([path, text]) => [
+      path,
+      strToU8(text),
+    ]);
+    const bytes = zipSync(Object.fromEntries(entries)).slice(0, maxByteCount);
+    const [chooser] = await Promise.all([
+      context.page.waitForEvent('filechooser'),
+      context.pressControl('button', context.t('backup.restore.chooseFile')),
+    ]);
+    await chooser.setFiles({
+      name: 'backup.zip',
+      mimeType: 'application/zip',
+      buffer: Buffer.from(bytes),
+    });
+    await context.page
+      .getByText(context.t('backup.restore.idle.title'))
+      .waitFor({ state: 'detached' });
+  };
+}
+
+function scrollBy(distance: number): Step {
+  return ({ scrollContent }) => scrollContent(distance);
+}
+
+const blockDownloads: Step = ({ page }) =>
+  page.evaluate('void (URL.createObjectURL = undefined)');
+
+const openSettings = pressButton(t => t('settings.title'));
+const openExport = pressButton(t => t('backup.export.title'));
+const openRestore = pressButton(t => t('backup.restore.title'));
+const openAbout = pressButton(t => t('about.title'));
+const openLicenses = pressButton(t => t('about.licenses'));
+const pressExport = pressButton(t => t('backup.export.action'));
+const pressRestore = pressButton(t => t('backup.restore.action'));
+const pressDeleteAll = pressButton(t => t('settings.deleteAll.title'));
+const confirmDeletion = pressButton(t =>
+  t('settings.deleteAll.confirmation.confirm'),
+);
+const chooseFamilyBackup = chooseZip(buildFamilyBackup);
+const DELETION_STEPS = [openSettings, pressDeleteAll, pressDeleteAll];
+
+export const SETTINGS_SCENES: Scene[] = [
+  buildScene('family', FAMILY, [openSettings]),
+  buildScene('no-profile', {}, [
+    pressButton(t => t('launch.skip')),
+    openSettings,
+  ]),
+  buildScene('language', FAMILY, [
+    openSettings,
+    pressButton(t => t('settings.language')),
+  ]),
+  buildScene('about', FAMILY, [openSettings, openAbout]),
+  buildScene('about-privacy', FAMILY, [openSettings, openAbout, scrollBy(700)]),
+  buildScene('about-credits', FAMILY, [
+    openSettings,
+    openAbout,
+    scrollBy(9000),
+  ]),
+  buildScene('licenses', FAMILY, [openSettings, openAbout, openLicenses]),
+  buildScene('license-text', FAMILY, [
+    openSettings,
+    openAbout,
+    openLicenses,
+    pressButton(() => 'Fluent Emoji'),
+  ]),
+  buildScene('export', FAMILY, [openSettings, openExport]),
+  buildScene('export-empty', {}, [
+    pressButton(t => t('launch.skip')),
+    openSettings,
+    openExport,
+  ]),
+  buildScene('export-done', FAMILY, [openSettings, openExport, pressExport]),
+  buildScene('export-failed', FAMILY, [
+    openSettings,
+    openExport,
+    blockDownloads,
+    pressExport,
+  ]),
+  buildScene('restore', {}, [openRestore]),
+  buildScene('restore-preview', {}, [openRestore, chooseFamilyBackup]),
+  buildScene('restore-done', {}, [
+    openRestore,
+    chooseFamilyBackup,
+    pressRestore,
+  ]),
+  buildScene('restore-failed', { fail: 'recordWrites' }, [
+    openRestore,
+    chooseFamilyBackup,
+    pressRestore,
+  ]),
+  buildScene('restore-nothing-new', FAMILY, [
+    openSettings,
+    openRestore,
+    chooseFamilyBackup,
+  ]),
+  buildScene('restore-conflicts', FAMILY, [
+    openSettings,
+    openRestore,
+    chooseZip(buildConflictingBackup),
+  ]),
+  buildScene('restore-damaged', {}, [
+    openRestore,
+    chooseZip(buildFamilyBackup, 100),
+  ]),
+  buildScene('restore-foreign', {}, [
+    openRestore,
+    chooseZip(() => ({ 'notes.txt': '' })),
+  ]),
+  buildScene('restore-newer', {}, [
+    openRestore,
+    chooseZip(() => ({
+      [MANIFEST_PATH]: '{"format":"enaga-backup","formatVersion":99}',
+    })),
+  ]),
+  buildScene('delete', FAMILY, [openSettings, pressDeleteAll]),
+  buildScene('delete-confirmation', FAMILY, DELETION_STEPS),
+  buildScene('delete-done', FAMILY, [...DELETION_STEPS, confirmDeletion]),
+  buildScene('delete-failed', { ...FAMILY, fail: 'recordWrites' }, [
+    ...DELETION_STEPS,
+    confirmDeletion,
+  ]),
+];
