@@ -12,6 +12,10 @@ import { createFakeDependencies } from '../fakes/createFakeDependencies';
 import { createFakePhotoPicker } from '../fakes/fakePhotos';
 import { buildScenarioRecords } from '../sampleContent/families/buildScenarioRecords';
 import { seedPhone } from '../sampleContent/families/seedPhone';
+import {
+  createBrowserDocumentPicker,
+  createBrowserShareSheet,
+} from './browserArchives';
 import { createBrowserFileSystem } from './browserFileSystem';
 import {
   createBrowserPermissions,
@@ -34,6 +38,7 @@ function injectFailure(
     databases.records.getAllKeys = rejectCall;
   } else if (failure === 'recordWrites') {
     databases.records.setMany = rejectCall;
+    databases.records.clear = rejectCall;
   } else if (failure === 'preferenceReads') {
     databases.preferences.getItem = rejectCall;
   }
@@ -90,12 +95,14 @@ export async function createPreviewDependencies({
     clock: systemClock,
     databases,
     deviceLocale: { getLanguage: () => language },
+    documentPicker: createBrowserDocumentPicker(fileSystem),
     linkOpener,
     logger: consoleLogger,
     permissions: createBrowserPermissions(fakes.permissions),
     photoPicker: createFakePhotoPicker(fileSystem, drawSamplePhoto),
     router: createHttpRouter(fakes.apiClient),
     scheduler: createBrowserScheduler(fakes.scheduler, fakes.permissions),
+    shareSheet: createBrowserShareSheet(fileSystem),
     datePicker: { presentation: 'inline', Component: BrowserDatePicker },
     LinearGradient: BrowserLinearGradient,
     MapView: map === 'none' ? null : BrowserMapView,
