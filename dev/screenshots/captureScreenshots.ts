@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
 
-import { chromium, type Browser } from '@playwright/test';
+import { chromium, type BrowserContext } from '@playwright/test';
 import * as z from 'zod';
 
 import { LANGUAGES } from '../../src/types/common';
@@ -8,7 +8,11 @@ import { getChromiumLaunchOptions } from '../scripts/chromium';
 import { printLine, runScript } from '../scripts/script';
 import { startTestEnvironment } from '../scripts/testEnvironment';
 import { emulateFontScale } from './emulateFontScale';
-import { openScene, SCENE_CONTEXT_OPTIONS } from './openScene';
+import {
+  createSceneContext,
+  openScene,
+  SCENE_CONTEXT_OPTIONS,
+} from './openScene';
 import type { Scene } from './scene';
 import { SCENES } from './scenes';
 
@@ -45,17 +49,10 @@ const {
 const outputDirectory = `screenshots/${language}-${theme}-${width}-x${fontScale}`;
 
 async function captureScene(
-  browser: Browser,
-  baseURL: string,
+  context: BrowserContext,
   scene: Scene,
 ): Promise<void> {
-  const page = await browser.newPage({
-    ...SCENE_CONTEXT_OPTIONS,
-    baseURL,
-    colorScheme: theme,
-    viewport: { width, height },
-  });
-  page.setDefaultTimeout(45_000);
+  const page = await context.newPage();
   const errors: unknown[] = [];
   page.on('pageerror', error => errors.push(error));
   if (fontScale > 1) {
@@ -82,8 +79,13 @@ runScript(async () => {
     new RegExp(only).test(name),
   ).values();
   const workers = Array.from({ length: WORKER_COUNT }, async () => {
+    const context = await createSceneContext(browser, {
+      baseURL: previewUrl,
+      colorScheme: theme,
+      viewport: { width, height },
+    });
     for (const scene of scenes) {
-      await captureScene(browser, previewUrl, scene);
+      await captureScene(context, scene);
     }
   });
   await Promise.all(workers);

@@ -1,4 +1,10 @@
-import type { BrowserContextOptions, Page, Route } from '@playwright/test';
+import type {
+  Browser,
+  BrowserContext,
+  BrowserContextOptions,
+  Page,
+  Route,
+} from '@playwright/test';
 
 import { toCityTime, toTimestamp } from '../../src/domain/cityTime';
 import { createI18n } from '../../src/i18n/createI18n';
@@ -8,6 +14,7 @@ import type { Scene, SceneContext } from './scene';
 
 /** A morning in the city, when salons are open. */
 const SCENE_TIME = '10:15';
+const ACTION_TIMEOUT_MS = 45_000;
 const QUIET_PERIOD_MS = 250;
 
 export const SCENE_CONTEXT_OPTIONS = {
@@ -50,7 +57,33 @@ function watchRequests(
   };
 }
 
-/** Loads the preview at the page's base URL and brings it into `scene`. */
+/**
+ * Creates a context for many scenes, one at a time. Its blank page keeps the
+ * window open, since opening a window costs more than a scene does.
+ */
+export async function createSceneContext(
+  browser: Browser,
+  options: BrowserContextOptions,
+): Promise<BrowserContext> {
+  const context = await browser.newContext({
+    ...SCENE_CONTEXT_OPTIONS,
+    ...options,
+  });
+  context.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  await context.newPage();
+  return context;
+}
+
+async function clearStorage(page: Page): Promise<void> {
+  const { origin } = new URL((await page.request.head('/')).url());
+  const session = await page.context().newCDPSession(page);
+  await session.send('Storage.clearDataForOrigin', {
+    origin,
+    storageTypes: 'indexeddb',
+  });
+}
+
+/** Loads a fresh install of the preview and brings it into `scene`. */
 export async function openScene(
   page: Page,
   scene: Scene,
@@ -104,6 +137,7 @@ export async function openScene(
     },
   };
 
+  await clearStorage(page);
   await context.reloadPreview({});
   await scene.prepareScreen?.(context);
   await waitUntilIdle();
