@@ -1,4 +1,6 @@
 import type { Scene } from '../scene';
+import { DIARY_GRAPH_SCENES } from './diaryGraphScenes';
+import { DIARY_SCENES } from './diaryScenes';
 import { EVENT_SCENES } from './eventScenes';
 import { HOME_SCENES } from './homeScenes';
 import { LAUNCH_SCENES } from './launchScenes';
@@ -25,4 +27,6 @@ export const SCENES: Scene[] = [
   ...SEARCH_SCENES,
   ...MAP_SCENES,
   ...SETTINGS_SCENES,
+  ...DIARY_SCENES,
+  ...DIARY_GRAPH_SCENES,
 ];

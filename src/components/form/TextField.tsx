@@ -16,7 +16,7 @@ import { Field, useFieldBoxStyle } from './Field';
 // No `maxLength` and no rewriting of the text: both break Japanese composition.
 interface TextFieldProps<Values extends FieldValues, Output> extends Pick<
   TextInputProps,
-  'placeholder' | 'multiline' | 'inputMode' | 'autoCapitalize'
+  'placeholder' | 'multiline' | 'inputMode' | 'autoCapitalize' | 'autoFocus'
 > {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
