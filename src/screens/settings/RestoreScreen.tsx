@@ -24,15 +24,17 @@ export function RestoreScreen({
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { state, isRunning, chooseFile, confirmRestore } = useRestore();
-  const isOnlyRoute = useNavigationState(({ routes }) => routes.length === 1);
+  const isFirstRoute = useNavigationState(
+    ({ routes }) => routes[0]?.key === route.key,
+  );
 
   // The first restored record removes First launch from below this screen.
   // Keeping this route's key keeps the outcome on screen, with Home behind it.
   useEffect(() => {
-    if (isOnlyRoute) {
+    if (isFirstRoute) {
       navigation.reset({ index: 1, routes: [{ name: 'Tabs' }, route] });
     }
-  }, [isOnlyRoute, navigation, route]);
+  }, [isFirstRoute, navigation, route]);
 
   if (!state.preview) {
     return (
