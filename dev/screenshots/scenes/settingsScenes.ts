@@ -14,6 +14,7 @@ import { DEFAULT_SETTINGS } from '../../../src/types/settings';
 import { buildScenarioRecords } from '../../sampleContent/families/buildScenarioRecords';
 import { buildSampleProfiles } from '../../sampleContent/families/sampleProfiles';
 import type { Scene, SceneContext } from '../scene';
+import { fillField, openNewChildDiary } from './diarySceneSteps';
 
 type Step = (context: SceneContext) => Promise<unknown>;
 type ZipFiles = Record<string, string>;
@@ -107,7 +108,15 @@ function scrollBy(distance: number): Step {
 }
 
 const blockDownloads: Step = ({ page }) =>
-  page.evaluate('void (URL.createObjectURL = undefined)');
+  page.evaluate('void (HTMLAnchorElement.prototype.click = undefined)');
+
+async function addFirstEntry(context: SceneContext): Promise<void> {
+  const { pressControl, t } = context;
+  await openNewChildDiary(context, 2);
+  await pressControl('button', t('diary.addEntry'));
+  await fillField(context, t('diary.editor.text'), '😊');
+  await pressControl('button', t('common.save'));
+}
 
 const openSettings = pressButton(t => t('settings.title'));
 const openExport = pressButton(t => t('backup.export.title'));
@@ -147,6 +156,7 @@ export const SETTINGS_SCENES: Scene[] = [
     openLicenses,
     pressButton(() => 'Fluent Emoji'),
   ]),
+  buildScene('backup-note', {}, [addFirstEntry]),
   buildScene('export', FAMILY, [openSettings, openExport]),
   buildScene('export-empty', {}, [
     pressButton(t => t('launch.skip')),
