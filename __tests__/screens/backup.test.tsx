@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { DAY_MS } from '../../src/domain/calendarDate';
-import { NOW } from '../support/factories';
+import { buildPregnancy, NOW } from '../support/factories';
 import { FULL_FAMILY } from '../support/fullFamily';
 import { relaunchApp, renderApp } from '../support/renderApp';
 import { buildBackupBytes, readRecordsWithPhotos } from '../support/thunkPhone';
@@ -137,6 +137,18 @@ describe('restore', () => {
     await chooseBackupFile();
     expect(
       await screen.findByText(/The phone’s version stays/),
+    ).toBeOnTheScreen();
+  });
+
+  test('warns only of the skipped records that the phone does not have', async () => {
+    const phone = await renderApp({
+      records: { profile: [hana, buildPregnancy()] },
+    });
+    phone.documentPicker.pickedBytes = await buildBackupBytes(FULL_FAMILY);
+    await pressButton('Settings');
+    await chooseBackupFile();
+    expect(
+      await screen.findByText(/^2 records in this backup are left out/),
     ).toBeOnTheScreen();
   });
 

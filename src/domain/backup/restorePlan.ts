@@ -139,3 +139,11 @@ export function planRecordRestore(
     skipCounts,
   };
 }
+
+/** Counts the skipped records whose content the phone does not have. */
+export function countConflicts({ skipCounts }: RecordPlan): number {
+  return SKIP_REASONS.filter(reason => reason !== 'identical').reduce(
+    (sum, reason) => sum + (skipCounts[reason] ?? 0),
+    0,
+  );
+}

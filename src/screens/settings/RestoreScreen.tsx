@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { StackScreen } from '../../components/layout/StackScreen';
+import { countConflicts } from '../../domain/backup/restorePlan';
 import { toCalendarDate } from '../../domain/calendarDate';
 import { useFormatters } from '../../i18n/LocaleProvider';
 import { BACKUP_LIMITS } from '../../services/backup/backupFormat';
@@ -79,6 +80,7 @@ export function RestoreScreen({
   const hasChanges = includesSettings || plan.addedRecords.length > 0;
   const pendingStage = hasChanges ? 'ready' : 'nothingToAdd';
   const stage = state.status === 'restored' ? 'restored' : pendingStage;
+  const conflictCount = countConflicts(plan);
   const date = formatDate(toCalendarDate(backup.exportedAt), 'full');
 
   return (
@@ -115,6 +117,13 @@ export function RestoreScreen({
           title={t(`backup.restore.${stage}.title`)}
           message={t(`backup.restore.${stage}.message`, { date })}
         />
+        {conflictCount > 0 && (
+          <Banner
+            tone="warning"
+            icon="alert-outline"
+            message={t('backup.restore.conflicts', { count: conflictCount })}
+          />
+        )}
         <DefectBanners {...backup.defects} />
         {hasChanges && (
           <ContentsList

@@ -55,6 +55,10 @@ export const backup = {
     toAdd: 'Will be added',
     added: 'Added',
     skipped: 'Not added',
+    conflicts_one:
+      '{{count}} record in this backup is left out. The reason is below.',
+    conflicts_other:
+      '{{count}} records in this backup are left out. The reasons are below.',
     unchanged: 'Nothing on this phone was changed.',
     failed:
       'Couldn’t finish, but nothing was lost. Free up some space and restore again.',
