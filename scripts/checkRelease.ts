@@ -3,13 +3,14 @@ import path from 'node:path';
 
 import { buildNumber, version } from '../app.json';
 import { dependencies } from '../package.json';
+import { buildNoticesJson, NOTICES_PATH } from './licenseNotices';
 import {
   NATIVE_PLATFORMS,
   PROJECT_ROOT,
   runReactNativeCli,
   type NativePlatform,
 } from './reactNativeCli';
-import { buildReleaseBundle } from './releaseBundle';
+import { buildReleaseBundle, type ReleaseBundle } from './releaseBundle';
 
 interface AutolinkingConfig {
   dependencies: Record<
@@ -53,8 +54,11 @@ function findVersionErrors(): string[] {
     .map(line => `ios/App.xcconfig differs from app.json; expected "${line}"`);
 }
 
-function findBundleErrors(platform: NativePlatform): string[] {
-  const { bytecodeSizeBytes, sourcePaths } = buildReleaseBundle(platform);
+function findBundleErrors({
+  platform,
+  bytecodeSizeBytes,
+  sourcePaths,
+}: ReleaseBundle): string[] {
   const megabytes = (bytecodeSizeBytes / 1e6).toFixed(2);
   console.log(
     `${platform}: ${sourcePaths.length} modules, ${megabytes} MB of Hermes bytecode`,
@@ -65,10 +69,19 @@ function findBundleErrors(platform: NativePlatform): string[] {
     .map(sourcePath => `the ${platform} bundle contains ${sourcePath}`);
 }
 
+function findLicenseErrors(bundles: ReleaseBundle[]): string[] {
+  const expectedJson = buildNoticesJson(bundles);
+  return readFileSync(NOTICES_PATH, 'utf8') === expectedJson
+    ? []
+    : ['notices.json is out of date; run "npm run generate:licenses"'];
+}
+
+const bundles = NATIVE_PLATFORMS.map(buildReleaseBundle);
 const errors = [
   ...findAutolinkingErrors(),
   ...findVersionErrors(),
-  ...NATIVE_PLATFORMS.flatMap(findBundleErrors),
+  ...bundles.flatMap(findBundleErrors),
+  ...findLicenseErrors(bundles),
 ];
 for (const error of errors) {
   console.error(`error: ${error}`);

@@ -9,6 +9,7 @@ import {
 } from './reactNativeCli';
 
 export interface ReleaseBundle {
+  platform: NativePlatform;
   bytecodeSizeBytes: number;
   /** The bundled modules, relative to the project root, with `/` separators. */
   sourcePaths: string[];
@@ -69,6 +70,7 @@ export function buildReleaseBundle(platform: NativePlatform): ReleaseBundle {
   ]);
 
   return {
+    platform,
     bytecodeSizeBytes: statSync(bytecodePath).size,
     sourcePaths: readSourcePaths(sourceMapPath),
   };
