@@ -158,7 +158,7 @@ describe('settings', () => {
     await openNotifications();
     await pressTab('Upcoming');
     await pressButton('Turn on reminders');
-    expect(screen.getByText('Arrives Thu 25 Feb, 9:00')).toBeOnTheScreen();
+    expect(screen.getByText('Thursday, 25 February')).toBeOnTheScreen();
   });
 });
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, Switch, View } from 'react-native';
 
+import { SWITCH_COLORS } from '../theme/colors';
 import { SPACING } from '../theme/metrics';
-import { useTheme } from '../theme/theme';
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
 
@@ -21,16 +21,15 @@ export function SwitchRow({
   onChange,
   ...rowProps
 }: SwitchRowProps): ReactElement {
-  const { colors } = useTheme();
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isDisabled && styles.disabled]}>
       {/* Widens the touch target; screen readers use the switch itself. */}
       <Pressable
         accessible={false}
         tabIndex={-1}
         disabled={isDisabled}
         onPress={() => onChange(!isOn)}
-        style={[styles.row, isDisabled && styles.disabled]}
+        style={styles.row}
       >
         <ListRow {...rowProps} />
       </Pressable>
@@ -40,8 +39,9 @@ export function SwitchRow({
         disabled={isDisabled}
         onValueChange={onChange}
         hitSlop={SPACING.md}
-        trackColor={{ false: colors.textSecondary, true: colors.primary }}
-        thumbColor={colors.surface}
+        trackColor={SWITCH_COLORS.track}
+        ios_backgroundColor={SWITCH_COLORS.track.false}
+        thumbColor={SWITCH_COLORS.thumb}
       />
     </View>
   );

@@ -4,7 +4,7 @@ import type { Child } from '../types/records';
 import type { Reminder, ReminderGroup } from '../types/reminders';
 import type { Formatters } from './formatters';
 
-export interface TextContext {
+interface TextContext {
   t: TFunction;
   formatters: Formatters;
 }
@@ -14,27 +14,30 @@ export interface NotificationText {
   body: string;
 }
 
-function formatSubject({ title, doseIndex }: Reminder, t: TFunction): string {
-  return doseIndex === undefined
-    ? title
-    : t('notifications.reminder.dose', { name: title, index: doseIndex });
+/** "BCG · Hepatitis B, dose 3". */
+export function formatSubjects(
+  reminders: readonly Reminder[],
+  { t, formatters }: TextContext,
+): string {
+  return formatters.joinParts(
+    reminders.map(({ title: name, doseIndex: index }) =>
+      index === undefined ? name : t('vaccines.doseTitle', { name, index }),
+    ),
+  );
 }
 
 /** Returns one line for each target date, the earliest first. */
-function formatBody(
-  group: ReminderGroup,
-  { t, formatters }: TextContext,
-): string {
+function formatBody(group: ReminderGroup, context: TextContext): string {
+  const { t, formatters } = context;
   const targetDates = new Set(group.map(({ targetDate }) => targetDate));
   return [...targetDates]
     .sort()
     .map(date =>
       t('notifications.reminder.fromDate', {
         date: formatters.formatDate(date, 'medium'),
-        subjects: formatters.joinParts(
-          group
-            .filter(({ targetDate }) => targetDate === date)
-            .map(reminder => formatSubject(reminder, t)),
+        subjects: formatSubjects(
+          group.filter(({ targetDate }) => targetDate === date),
+          context,
         ),
       }),
     )
@@ -63,11 +66,10 @@ export function formatReminderGroup(
   const { t, formatters } = context;
   const [{ kind, childId, title, targetDate, targetTime }] = group;
   if (kind === 'event') {
-    const date = formatters.joinParts([
-      formatters.formatDate(targetDate, 'medium'),
-      targetTime && formatters.formatTime(targetTime),
-    ]);
-    return { title, body: t('notifications.reminder.savedEvent', { date }) };
+    const date = formatters.formatDate(targetDate, 'medium');
+    const time = targetTime && formatters.formatTime(targetTime);
+    const start = time ? t('common.dates.dateAtTime', { date, time }) : date;
+    return { title, body: t('notifications.reminder.savedEvent', { start }) };
   }
   return {
     title: t(`notifications.reminder.titles.${getTitleKey(group)}`, {

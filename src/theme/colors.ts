@@ -88,3 +88,9 @@ export const PROFILE_BANNER = {
 
 /** Photos are viewed on black in both themes. */
 export const PHOTO_VIEWER = { background: '#000000', text: '#FFFFFF' };
+
+/** The same in both themes; each track has 3:1 against the thumb and either surface. */
+export const SWITCH_COLORS = {
+  thumb: '#FFFFFF',
+  track: { false: '#8A879B', true: '#E8638B' },
+};

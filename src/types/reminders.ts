@@ -1,6 +1,6 @@
 import type { CalendarDate, TimeOfDay, Timestamp } from './common';
 
-export type ReminderKind = 'vaccine' | 'checkup' | 'event';
+type ReminderKind = 'vaccine' | 'checkup' | 'event';
 
 export type ReminderState = 'scheduled' | 'delivered' | 'dismissed';
 

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
-import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { ListGroup, ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
@@ -27,11 +26,16 @@ function NoticeRow({ item }: { item: NoticeItem }): ReactElement {
     <ListRow
       icon="bullhorn-outline"
       title={title}
-      subtitle={caption}
-      trailing={
-        isUnread && (
-          <Badge tone="primary" label={t('notifications.inbox.unread')} />
-        )
+      subtitle={
+        <>
+          {isUnread && (
+            <AppText variant="badge" color="primary">
+              {t('notifications.inbox.unread')}
+              {t('common.partSeparator')}
+            </AppText>
+          )}
+          {caption}
+        </>
       }
       onPress={() => openInboxItem(item)}
     />

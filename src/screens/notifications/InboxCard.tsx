@@ -1,13 +1,21 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '../../components/AppText';
+import { Badge } from '../../components/Badge';
+import { PressableCard } from '../../components/Card';
 import { Illustration } from '../../components/Illustration';
 import type { InboxItem } from '../../domain/inbox';
 import { useInboxItemText } from '../../hooks/useInboxItemText';
 import { useOpenInboxItem } from '../../hooks/useOpenInboxItem';
 import { useAppSelector } from '../../store/hooks';
 import { selectUnreadIds } from '../../store/selectors/inboxSelectors';
-import { CARD_PICTURE_SIZE, NotificationCard } from './NotificationCard';
+import { SPACING } from '../../theme/metrics';
+import { DismissButton } from '../shared/DismissButton';
 import { ReminderPicture } from './ReminderPicture';
+
+const PICTURE_SIZE = 30;
 
 const ITEM_ILLUSTRATIONS = {
   notice: 'megaphone',
@@ -20,28 +28,68 @@ interface InboxCardProps {
 }
 
 export function InboxCard({ item, onDismiss }: InboxCardProps): ReactElement {
-  const text = useInboxItemText(item);
+  const { t } = useTranslation();
+  const { title, body, caption } = useInboxItemText(item);
   const openInboxItem = useOpenInboxItem();
-  const isUnread = useAppSelector(state =>
-    selectUnreadIds(state).includes(item.id),
-  );
+  const isUnread = useAppSelector(selectUnreadIds).includes(item.id);
   return (
-    <NotificationCard
-      {...text}
-      picture={
-        item.kind === 'reminder' ? (
-          <ReminderPicture group={item.group} />
+    <PressableCard
+      onPress={() => openInboxItem(item)}
+      style={styles.card}
+      cornerControl={<DismissButton title={title} onPress={onDismiss} />}
+    >
+      <View style={styles.header}>
+        {item.kind === 'reminder' ? (
+          <ReminderPicture group={item.group} size={PICTURE_SIZE} />
         ) : (
           <Illustration
             name={ITEM_ILLUSTRATIONS[item.kind]}
-            size={CARD_PICTURE_SIZE}
+            size={PICTURE_SIZE}
           />
-        )
-      }
-      maxBodyLines={item.kind === 'notice' ? 2 : undefined}
-      isUnread={isUnread}
-      onPress={() => openInboxItem(item)}
-      onDismiss={onDismiss}
-    />
+        )}
+        <View style={styles.captions}>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            style={styles.caption}
+          >
+            {caption}
+          </AppText>
+          {isUnread && (
+            <Badge tone="primary" label={t('notifications.inbox.unread')} />
+          )}
+        </View>
+      </View>
+      <AppText variant={isUnread ? 'bodyBold' : 'body'}>{title}</AppText>
+      {body ? (
+        <AppText
+          variant="bodySmall"
+          color="textSecondary"
+          // Only a notice has a screen that shows the rest.
+          numberOfLines={item.kind === 'notice' ? 2 : undefined}
+        >
+          {body}
+        </AppText>
+      ) : null}
+    </PressableCard>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.xs },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    marginBottom: SPACING.xs,
+    paddingRight: SPACING.xxl,
+  },
+  captions: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
+  caption: { flexShrink: 1 },
+});

@@ -1,14 +1,12 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
 import { ScrollContent } from '../../components/layout/ScrollContent';
-import { ListGroup, ListRow } from '../../components/ListRow';
+import { ListGroup } from '../../components/ListRow';
 import { Section } from '../../components/Section';
-import { SelectSheet } from '../../components/SelectSheet';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useWards } from '../../hooks/useWards';
-import { formatHour } from '../../i18n/reminderTexts';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectFamily } from '../../store/selectors/profileSelectors';
 import {
@@ -17,11 +15,7 @@ import {
 } from '../../store/slices/settingsSlice';
 import { HomeWardRow } from '../shared/HomeWardRow';
 import { NotificationsOffBanner } from './NotificationsOffBanner';
-
-/** From 5:00 to 23:00. */
-const HOUR_OPTIONS = Array.from({ length: 19 }, (_, index) => index + 5).map(
-  hour => ({ value: hour, label: formatHour(hour) }),
-);
+import { ReminderHourRow } from './ReminderHourRow';
 
 export function NotificationSettings(): ReactElement {
   const { t } = useTranslation();
@@ -29,7 +23,6 @@ export function NotificationSettings(): ReactElement {
   const { formatWards } = useWards();
   const settings = useAppSelector(selectSettings);
   const { wards } = useAppSelector(selectFamily);
-  const [isChoosingHour, setIsChoosingHour] = useState(false);
 
   return (
     <ScrollContent>
@@ -43,12 +36,7 @@ export function NotificationSettings(): ReactElement {
             isOn={settings.remindersOn}
             onChange={remindersOn => dispatch(settingsChanged({ remindersOn }))}
           />
-          <ListRow
-            icon="clock-outline"
-            title={t('notifications.settings.reminderTime')}
-            value={formatHour(settings.reminderHour)}
-            onPress={() => setIsChoosingHour(true)}
-          />
+          <ReminderHourRow />
         </ListGroup>
       </Section>
       <Section title={t('notifications.settings.fromCity')}>
@@ -82,15 +70,6 @@ export function NotificationSettings(): ReactElement {
           message={t('notifications.settings.privacy')}
         />
       </Section>
-      {isChoosingHour && (
-        <SelectSheet
-          title={t('notifications.settings.reminderTime')}
-          options={HOUR_OPTIONS}
-          value={settings.reminderHour}
-          onChange={reminderHour => dispatch(settingsChanged({ reminderHour }))}
-          onClose={() => setIsChoosingHour(false)}
-        />
-      )}
     </ScrollContent>
   );
 }

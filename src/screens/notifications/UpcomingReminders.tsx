@@ -1,16 +1,23 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
 import { CardList } from '../../components/layout/CardList';
 import { ScrollContent } from '../../components/layout/ScrollContent';
+import { ListGroup, ListRow } from '../../components/ListRow';
 import { getGroupTarget } from '../../domain/notificationTarget';
 import { getGroupId } from '../../domain/reminders/reminderGroups';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFeedStatus } from '../../hooks/useFeedStatus';
 import { useOpenTarget } from '../../hooks/useOpenTarget';
 import { useFormatters } from '../../i18n/LocaleProvider';
-import { formatHour, formatReminderGroup } from '../../i18n/reminderTexts';
+import {
+  formatHour,
+  formatReminderGroup,
+  formatSubjects,
+} from '../../i18n/reminderTexts';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectUpcomingGroups } from '../../store/selectors/inboxSelectors';
 import { selectChildren } from '../../store/selectors/profileSelectors';
@@ -21,25 +28,39 @@ import {
 import type { ReminderGroup } from '../../types/reminders';
 import { EmptyList } from './EmptyList';
 import { ListHeader } from './ListHeader';
-import { NotificationCard } from './NotificationCard';
 import { ReminderPicture } from './ReminderPicture';
 
-function UpcomingCard({ group }: { group: ReminderGroup }): ReactElement {
+interface UpcomingRowProps {
+  group: ReminderGroup;
+  isFirstOfDate: boolean;
+}
+
+function UpcomingRow({ group, isFirstOfDate }: UpcomingRowProps): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const openTarget = useOpenTarget();
   const children = useAppSelector(selectChildren);
-  const { reminderHour } = useAppSelector(selectSettings);
+  const [{ kind, fireDate }] = group;
+  const { title, body } = formatReminderGroup(group, children, {
+    t,
+    formatters,
+  });
   return (
-    <NotificationCard
-      {...formatReminderGroup(group, children, { t, formatters })}
-      picture={<ReminderPicture group={group} />}
-      caption={t('notifications.upcoming.fireTime', {
-        date: formatters.formatDate(group[0].fireDate, 'medium'),
-        time: formatHour(reminderHour),
-      })}
-      onPress={() => openTarget(getGroupTarget(group))}
-    />
+    <View style={styles.row}>
+      {isFirstOfDate && (
+        <AppText role="heading" variant="label" color="primary">
+          {formatters.formatRelativeDate(fireDate, 'long')}
+        </AppText>
+      )}
+      <ListGroup>
+        <ListRow
+          leading={<ReminderPicture group={group} size={38} />}
+          title={formatSubjects(group, { t, formatters })}
+          subtitle={kind === 'event' ? body : title}
+          onPress={() => openTarget(getGroupTarget(group))}
+        />
+      </ListGroup>
+    </View>
   );
 }
 
@@ -48,7 +69,7 @@ export function UpcomingReminders(): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const feedStatus = useFeedStatus(['vaccines', 'checkups']);
-  const { remindersOn } = useAppSelector(selectSettings);
+  const { remindersOn, reminderHour } = useAppSelector(selectSettings);
   const groups = useAppSelector(selectUpcomingGroups);
   const hasChild = useAppSelector(state => selectChildren(state).length > 0);
 
@@ -90,10 +111,22 @@ export function UpcomingReminders(): ReactElement {
       ListHeaderComponent={
         <ListHeader
           feedStatus={feedStatus}
-          summary={t('notifications.upcoming.count', { count: groups.length })}
+          summary={t('notifications.upcoming.count', {
+            count: groups.length,
+            time: formatHour(reminderHour),
+          })}
         />
       }
-      renderItem={({ item }) => <UpcomingCard group={item} />}
+      renderItem={({ item, index }) => (
+        <UpcomingRow
+          group={item}
+          isFirstOfDate={item[0].fireDate !== groups[index - 1]?.[0].fireDate}
+        />
+      )}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  row: { gap: 6 },
+});

@@ -13,9 +13,8 @@ export const notifications = {
       checkup: '{{name}}: time for a checkup',
       checkupAndVaccines: '{{name}}: checkup and vaccination',
     },
-    dose: '{{name}}, dose {{index}}',
     fromDate: 'From {{date}}: {{subjects}}',
-    savedEvent: 'An event you saved is on {{date}}',
+    savedEvent: 'Saved event: starts {{start}}',
   },
   cancellation: {
     label: 'Saved salon',
@@ -38,9 +37,8 @@ export const notifications = {
     },
   },
   upcoming: {
-    fireTime: 'Arrives {{date}}, {{time}}',
-    count_one: '{{count}} reminder is scheduled',
-    count_other: '{{count}} reminders are scheduled',
+    count_one: '{{count}} reminder, at {{time}}',
+    count_other: '{{count}} reminders, each at {{time}}',
     empty: {
       title: 'No reminders scheduled',
       message:

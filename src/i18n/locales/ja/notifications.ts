@@ -6,19 +6,18 @@ export const notifications = {
   cityNotice: '市からのお知らせ',
   sections: { inbox: '受信箱', upcoming: '通知予定', settings: '通知設定' },
   reminder: {
-    label: 'リマインダー',
+    label: '予定',
     titles: {
-      vaccinesSoon: '{{name}}の予防接種まであと1週間',
+      vaccinesSoon: '{{name}}の予防接種は来週から',
       vaccinesNow: '{{name}}の予防接種の時期です',
       checkup: '{{name}}の健診の時期です',
       checkupAndVaccines: '{{name}}の健診と予防接種のご案内',
     },
-    dose: '{{name}} {{index}}回目',
     fromDate: '{{date}}から：{{subjects}}',
-    savedEvent: 'お気に入りのイベントは{{date}}からです',
+    savedEvent: '{{start}}から開催',
   },
   cancellation: {
-    label: 'お気に入りのサロン',
+    label: 'サロン',
     title: '【開催中止】{{name}}',
     more_other: 'ほか{{count}}件の中止を見る',
   },
@@ -37,8 +36,7 @@ export const notifications = {
     },
   },
   upcoming: {
-    fireTime: '{{date}}{{time}}に通知',
-    count_other: '{{count}}件の通知を予定しています',
+    count_other: '{{count}}件・各日{{time}}に通知します',
     empty: {
       title: '通知の予定はありません',
       message:
@@ -54,8 +52,7 @@ export const notifications = {
   settings: {
     forFamily: '家族の予定',
     fromCity: 'まちの情報',
-    remindersHint:
-      '予防接種は1週間前と当日、健診は当日、お気に入りのイベントは前日に通知',
+    remindersHint: '予防接種は1週間前と当日、健診は当日、イベントは前日',
     reminderTime: '通知する時刻',
     cityNoticesHint: '市全体の情報と、お子さんの年齢に合った情報',
     wardNotices: '区からのお知らせ',
@@ -64,7 +61,7 @@ export const notifications = {
       'お知らせはこの端末の中で選ばれるため、お住まいの区やお子さんの年齢が市に伝わることはありません。届くまでに時間がかかることがあるので、緊急時の情報源にはしないでください。',
   },
   permission: {
-    title: '大切な時期をお知らせします',
+    title: '大切な時期をお知らせ',
     message:
       '通知を許可すると、予防接種や健診の時期、ご家庭に合った市からのお知らせが届きます。',
     allow: '通知を許可する',
