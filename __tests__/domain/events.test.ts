@@ -8,6 +8,7 @@ import {
   filterEventsByDates,
   getEventPeriod,
   isEventOnDate,
+  mergeEventDates,
   partitionEvents,
   type EventFilters,
 } from '../../src/domain/events';
@@ -116,6 +117,19 @@ test('an event matches a range exactly when it is on one of its days', () => {
     ),
     { seed: 1, numRuns: 500 },
   );
+});
+
+test('nested and overlapping events merge into disjoint date ranges', () => {
+  const events = buildEvents(
+    { start: '2027-01-12T01:00:00Z', end: '2027-01-15T02:00:00Z' },
+    { start: '2027-01-13T01:00:00Z', end: '2027-01-13T02:00:00Z' },
+    { start: '2027-01-15T01:00:00Z', end: '2027-01-16T02:00:00Z' },
+    { start: '2027-01-18T01:00:00Z', end: '2027-01-18T02:00:00Z' },
+  );
+  expect(mergeEventDates(events)).toEqual([
+    { from: '2027-01-12', to: '2027-01-16' },
+    { from: '2027-01-18', to: '2027-01-18' },
+  ]);
 });
 
 test('only an event that began before today is ongoing', () => {

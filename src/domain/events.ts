@@ -112,6 +112,20 @@ export function filterEventsByDates(
   );
 }
 
+/** Returns the disjoint ranges of days that have an event. `events` must be sorted by start. */
+export function mergeEventDates(events: readonly DatedEvent[]): DateRange[] {
+  const ranges: DateRange[] = [];
+  for (const { firstDate, lastDate } of events) {
+    const lastRange = ranges.at(-1);
+    if (!lastRange || firstDate > lastRange.to) {
+      ranges.push({ from: firstDate, to: lastDate });
+    } else if (lastDate > lastRange.to) {
+      lastRange.to = lastDate;
+    }
+  }
+  return ranges;
+}
+
 /** `ongoing` events began before `today`. Both groups keep the order of `events`. */
 export function partitionEvents(
   events: readonly DatedEvent[],

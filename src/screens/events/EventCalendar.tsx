@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { MonthCalendar } from '../../components/calendar/MonthCalendar';
 import { Card } from '../../components/Card';
 import { SectionHeader } from '../../components/Section';
-import { isEventOnDate, type DatedEvent } from '../../domain/events';
+import { mergeEventDates, type DatedEvent } from '../../domain/events';
 import { useFormatters } from '../../i18n/LocaleProvider';
 import { SPACING } from '../../theme/metrics';
 import type { CalendarDate } from '../../types/common';
@@ -26,6 +26,7 @@ export function EventCalendar({
 }: EventCalendarProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  const eventRanges = mergeEventDates(events);
   const dotLabel = t('events.hasEvents');
   return (
     <>
@@ -35,7 +36,7 @@ export function EventCalendar({
           selection={{ from: selectedDate, to: selectedDate }}
           onPickDate={onPickDate}
           getDotLabel={date =>
-            events.some(event => isEventOnDate(event, date))
+            eventRanges.some(({ from, to }) => from <= date && date <= to)
               ? dotLabel
               : undefined
           }
