@@ -5,7 +5,7 @@ import { useToast } from '../components/feedback/ToastProvider';
 import { useDependencies } from '../ports/dependencies';
 import type { CalendarEvent } from '../ports/externalApps';
 
-export interface DeviceCalendarState {
+interface DeviceCalendarState {
   /** True after a refusal, until the permission is granted in the system settings. */
   isDenied: boolean;
   addedKeys: string[];

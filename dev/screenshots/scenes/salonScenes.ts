@@ -73,7 +73,11 @@ export const SALON_SCENES: Scene[] = [
     async prepareScreen(context) {
       await openCancelledSalon(context);
       await context.pressControl('button', context.t('salons.addNextSession'));
-      await context.scrollContent(760);
+      await context.page
+        .getByText(context.t('salons.states.scheduled'), { exact: true })
+        .filter({ visible: true })
+        .nth(4)
+        .scrollIntoViewIfNeeded();
     },
   },
   {

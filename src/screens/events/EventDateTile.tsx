@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { getDay } from '../../domain/calendarDate';
 import type { EventPeriod } from '../../domain/events';
-import { useFormatters } from '../../i18n/LocaleProvider';
+import { useFormatters, useLanguage } from '../../i18n/LocaleProvider';
 import { useAppSelector } from '../../store/hooks';
 import { selectCityDate } from '../../store/slices/clockSlice';
 import { RADIUS, SPACING } from '../../theme/metrics';
@@ -21,6 +21,7 @@ export function EventDateTile({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatDate } = useFormatters();
+  const isMonthFirst = useLanguage() === 'ja';
   const today = useAppSelector(selectCityDate);
   const showsLastDate = period.firstDate < today && period.lastDate >= today;
   const date = showsLastDate ? period.lastDate : period.firstDate;
@@ -30,7 +31,13 @@ export function EventDateTile({
   const scaleLimit = { maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };
 
   return (
-    <View style={[styles.tile, { backgroundColor: colors.surface }]}>
+    <View
+      style={[
+        styles.tile,
+        isMonthFirst && styles.reversed,
+        { backgroundColor: colors.surface },
+      ]}
+    >
       <AppText
         variant="badge"
         color="primary"
@@ -59,6 +66,7 @@ const styles = StyleSheet.create({
     padding: 6,
     borderRadius: RADIUS.small,
   },
+  reversed: { flexDirection: 'column-reverse' },
   weekday: { textTransform: 'uppercase' },
   day: { marginVertical: -3 },
 });

@@ -9,7 +9,7 @@ import {
 import { SCREEN_MARGIN, SPACING } from '../../theme/metrics';
 
 const MAX_CARD_COUNT = 6;
-const BASE_CARD_WIDTH = 290;
+const BASE_CARD_WIDTH = 316;
 /** The visible part of the next card, which signals that the row scrolls. */
 const NEXT_CARD_VISIBLE_WIDTH = 16;
 

@@ -44,7 +44,7 @@ export const events = {
   emptyDay: 'この日のイベントはありません。印のある日を選んでみてください。',
   home: {
     title: '今週のイベント',
-    empty: '今週の予定はもうありません',
+    empty: '今週はもうありません',
     seeLater: 'この先のイベントを見る',
   },
 };

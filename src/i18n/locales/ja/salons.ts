@@ -7,7 +7,7 @@ export const salons = {
   sortOrders: { distance: '近い順', session: '開催が早い順' },
   states: {
     open: '開催中',
-    scheduled: '開催予定',
+    scheduled: '予定',
     cancelled: '中止',
     finished: '終了',
   },
@@ -23,10 +23,10 @@ export const salons = {
   schedule: '{{dayCount}}日間の開催予定',
   emptySchedule: '開催日はまだ決まっていません。日をおいてご確認ください。',
   addSession: '{{session}}をカレンダーに追加',
-  addNextSession: '直近の回をカレンダーに追加',
+  addNextSession: '次回をカレンダーに追加',
   home: {
     title: '今日行けるサロン',
-    empty: '今日の開催はもうありません',
+    empty: '今日はもうありません',
     seeLater: '次の開催日を見る',
   },
 };
