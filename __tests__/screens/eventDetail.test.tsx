@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { Event } from '../../src/types/feed';
 import { buildEvent } from '../support/factories';
 import { renderApp, waitForRequests } from '../support/renderApp';
+import { readStoredRecords } from '../support/storedData';
 import { pressButton } from '../support/userActions';
 
 const ADD_LABEL = 'Add to device calendar';
@@ -35,6 +36,13 @@ test('shares the event as text', async () => {
   expect(phone.shareSheet.sharedTexts).toEqual([
     'Handprint art\nThursday, 14 January · 10:00–11:00\nCivic Plaza\nNo booking needed\nhttps://example.org/handprint',
   ]);
+});
+
+test('the heart saves the event', async () => {
+  const phone = await openEvent();
+  await pressButton(/^Save Handprint art/);
+  const { savedItem } = await readStoredRecords(phone);
+  expect(savedItem).toMatchObject([{ dataset: 'events', itemId: event.id }]);
 });
 
 test('an event that has ended cannot be added to the calendar', async () => {

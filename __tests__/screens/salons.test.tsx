@@ -3,7 +3,14 @@ import { act, screen } from '@testing-library/react-native';
 import { HOUR_MS } from '../../src/domain/calendarDate';
 import { getVisibleTexts, openCitySection } from '../support/cityActions';
 import { buildSalon, buildSession, NOW } from '../support/factories';
-import { relaunchApp, renderApp, waitForRequests } from '../support/renderApp';
+import {
+  createPhone,
+  launchApp,
+  relaunchApp,
+  renderApp,
+  waitForRequests,
+} from '../support/renderApp';
+import { readStoredRecords } from '../support/storedData';
 import {
   pressButton,
   pressCheckbox,
@@ -65,6 +72,26 @@ describe('list', () => {
     await act(async () => phone.clock.setNow(NOW + 5 * HOUR_MS));
     expect(screen.getByText('No matches')).toBeOnTheScreen();
   });
+
+  test.each([
+    { isGranted: true, expectedText: 'Chuo · 1.1 km' },
+    { isGranted: false, expectedText: 'Chuo' },
+  ])(
+    'with location granted $isGranted a row reads $expectedText',
+    async ({ isGranted, expectedText }) => {
+      const phone = await createPhone({ feed: { salons: [donguri] } });
+      phone.geolocation.result = {
+        status: 'success',
+        coordinate: { lat: donguri.lat + 0.01, lon: donguri.lon },
+      };
+      if (isGranted) {
+        phone.permissions.requested.add('location');
+      }
+      await launchApp(phone);
+      await openCitySection('Salons');
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    },
+  );
 
   test('a date shows the session on that date', async () => {
     await openSalons();
@@ -138,6 +165,16 @@ describe('detail', () => {
     await pressButton('Share');
     expect(phone.shareSheet.sharedTexts).toEqual([
       'Salon Donguri\nTuesday, 12 January · 13:00–15:00\n1-2 Odori',
+    ]);
+  });
+
+  test('the heart saves the salon', async () => {
+    const phone = await openSalons();
+    await openDetail();
+    await pressButton(/^Save Salon Donguri/);
+    const { savedItem } = await readStoredRecords(phone);
+    expect(savedItem).toMatchObject([
+      { dataset: 'salons', itemId: donguri.id },
     ]);
   });
 
