@@ -19,9 +19,8 @@ describe('without a child', () => {
   test('the catalogue leads to a vaccine’s recommended ages', async () => {
     await openVaccines({ profile: [] });
     await pressButton(/^Rotavirus \(RV1\)/);
-    expect(
-      screen.getByText('Usual age: 2 months · By 14 weeks 6 days'),
-    ).toBeOnTheScreen();
+    expect(screen.getByText('Usual age: 2 months')).toBeOnTheScreen();
+    expect(screen.getByText('By 14 weeks 6 days')).toBeOnTheScreen();
   });
 
   test('Voluntary lists only voluntary vaccines', async () => {
@@ -59,6 +58,13 @@ describe('a child’s schedule', () => {
     expect(screen.getByRole('button', { name: /^5-in-1/ })).toHaveTextContent(
       /Dose 2 · Due from 2 Feb.*Wait 21 days after dose 1\./,
     );
+  });
+
+  test('a dose without catch-up names its last day', async () => {
+    await openVaccines();
+    expect(
+      screen.getByRole('button', { name: /^Rotavirus \(RV1\)/ }),
+    ).toHaveTextContent(/Until 15 Jan/);
   });
 
   test('an ended rotavirus period refers to the doctor', async () => {
@@ -137,7 +143,7 @@ describe('Coming up on Home', () => {
 
   test('older doses are one line that leads to Vaccines', async () => {
     await renderFamily();
-    await pressButton(/^15 earlier doses aren’t recorded/);
+    await pressButton(/^15 earlier doses to record/);
     expect(screen.getByRole('tab', { name: 'Routine' })).toBeSelected();
   });
 });

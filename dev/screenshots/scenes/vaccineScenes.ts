@@ -53,17 +53,21 @@ const openVisit = pressButton(t => t('vaccines.visit.title'));
 const pressRecordDate = pressButton(t => t('vaccines.recordDate'));
 const pressSave = pressButton(t => t('common.save'));
 
-/** Adds a child of 13 months with no records. */
-async function addToddler(context: SceneContext): Promise<void> {
-  const { page, pressControl, pickDate, t, language, today } = context;
-  await openRoutine(context);
-  await pressControl('button', t('profiles.add.child'));
-  await page
-    .getByLabel(t('profiles.name'))
-    .fill({ en: 'Ren', ja: 'れん' }[language]);
-  await pickDate(t('profiles.birthDate'), addMonths(today, -13));
-  await pressSave(context);
+/** The child has no records. */
+function addChild(ageMonths: number): Step {
+  return async context => {
+    const { page, pressControl, pickDate, t, language, today } = context;
+    await openRoutine(context);
+    await pressControl('button', t('profiles.add.child'));
+    await page
+      .getByLabel(t('profiles.name'))
+      .fill({ en: 'Ren', ja: 'れん' }[language]);
+    await pickDate(t('profiles.birthDate'), addMonths(today, -ageMonths));
+    await pressSave(context);
+  };
 }
+
+const addToddler = addChild(13);
 
 async function selectThirdDoses({ pressControl }: SceneContext): Promise<void> {
   await pressControl('checkbox', /^(5-in-1|五種混合).*3/);
@@ -86,6 +90,7 @@ export const VACCINE_SCENES: Scene[] = [
   ...buildListStateScenes('vaccines-checkups', 'checkups', openCheckups),
   buildScene('list-scrolled', FAMILY, [openRoutine, scrollBy(2000)]),
   buildScene('voluntary', FAMILY, [openVoluntary, scrollBy(2000)]),
+  buildScene('alternatives', FAMILY, [addChild(3)]),
   buildScene('overdue', FAMILY, [addToddler]),
   buildScene('period-ended', FAMILY, [addToddler, scrollBy(2000)]),
   buildScene('live-interval', FAMILY, [

@@ -25,5 +25,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });

@@ -8,7 +8,6 @@ import type {
   ScheduledDose,
   ScheduledVaccine,
 } from '../../domain/vaccines/schedule';
-import { useFormatters } from '../../i18n/LocaleProvider';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/slices/clockSlice';
 import { SPACING } from '../../theme/metrics';
@@ -34,31 +33,35 @@ function Caption({ text }: { text: string | undefined }): ReactElement | null {
 }
 
 interface DoseRowProps {
-  dose: Dose;
+  doseIndex: number;
   /** Absent when the row is not about a child. */
   status?: DisplayStatus;
-  children?: ReactNode;
+  children: ReactNode;
 }
 
-/** A dose with its recommended ages. */
-export function DoseRow({
-  dose,
-  status,
-  children,
-}: DoseRowProps): ReactElement {
+function DoseRow({ doseIndex, status, children }: DoseRowProps): ReactElement {
   const { t } = useTranslation();
-  const { formatAgeWindow } = useAgeTexts();
   return (
     <View style={styles.row}>
-      <DoseMarker doseIndex={dose.index} status={status ?? 'upcoming'} />
+      <DoseMarker doseIndex={doseIndex} status={status ?? 'upcoming'} />
       <View style={styles.body}>
-        <TitleRow title={t('vaccines.dose', { index: dose.index })}>
+        <TitleRow title={t('vaccines.dose', { index: doseIndex })}>
           {status && <DoseStatusBadge status={status} />}
         </TitleRow>
-        <Caption text={formatAgeWindow(dose)} />
         {children}
       </View>
     </View>
+  );
+}
+
+/** A dose with the ages that apply to every child. */
+export function CatalogueDoseRow({ dose }: { dose: Dose }): ReactElement {
+  const { formatUsualAge, formatAgeLimit } = useAgeTexts();
+  return (
+    <DoseRow doseIndex={dose.index}>
+      <AppText variant="bodySmall">{formatUsualAge(dose)}</AppText>
+      <Caption text={formatAgeLimit(dose)} />
+    </DoseRow>
   );
 }
 
@@ -74,45 +77,57 @@ export function ChildDoseRow({
   scheduled,
   dose,
 }: ChildDoseRowProps): ReactElement {
-  const { t } = useTranslation();
-  const { formatDate } = useFormatters();
-  const { timing, advice } = useDoseTexts().describeDose(dose);
+  const { formatUsualAge } = useAgeTexts();
+  const { describeDose, formatDeadline } = useDoseTexts();
   const today = useAppSelector(selectToday);
   const status = getDisplayStatus(
     dose,
     scheduled.exemption !== undefined,
     today,
   );
-  const { maxDate } = dose.window;
-  const isWindowOpen =
-    maxDate !== undefined &&
-    maxDate >= today &&
-    !dose.record &&
-    !dose.hasPeriodEnded;
+  const { timing, advice } = describeDose(dose);
+  const timingText = timing ? (
+    <AppText variant="label">{timing}</AppText>
+  ) : null;
+  const usualAge = <Caption text={formatUsualAge(dose.dose)} />;
+  const button = (
+    <RecordDoseButton
+      childId={childId}
+      dose={dose}
+      isNext={dose === getNextDose(scheduled)}
+    />
+  );
+
+  function renderDetails(): ReactElement {
+    if (status === 'notNeeded') {
+      return usualAge;
+    }
+    if (dose.record) {
+      return (
+        <>
+          <ActionRow button={button}>
+            {timingText}
+            {usualAge}
+          </ActionRow>
+          <Caption text={dose.record.note} />
+        </>
+      );
+    }
+    return (
+      <>
+        {timingText}
+        {advice ? <AppText variant="bodySmall">{advice}</AppText> : null}
+        <ActionRow button={button}>
+          {usualAge}
+          <Caption text={formatDeadline(dose)} />
+        </ActionRow>
+      </>
+    );
+  }
 
   return (
-    <DoseRow dose={dose.dose} status={status}>
-      {status !== 'notNeeded' && (
-        <ActionRow
-          button={
-            <RecordDoseButton
-              childId={childId}
-              dose={dose}
-              isNext={dose === getNextDose(scheduled)}
-            />
-          }
-        >
-          {timing ? <AppText variant="label">{timing}</AppText> : null}
-          {isWindowOpen && (
-            <Caption
-              text={t('vaccines.timing.until', {
-                date: formatDate(maxDate, 'short'),
-              })}
-            />
-          )}
-          <Caption text={dose.record?.note ?? advice} />
-        </ActionRow>
-      )}
+    <DoseRow doseIndex={dose.dose.index} status={status}>
+      {renderDetails()}
     </DoseRow>
   );
 }

@@ -31,7 +31,7 @@ interface VaccineCardProps {
 function useSummaryLines({ schedule, scheduled }: VaccineCardProps): string[] {
   const { t } = useTranslation();
   const { formatDate, joinParts } = useFormatters();
-  const { describeDose } = useDoseTexts();
+  const { describeDose, formatDeadline } = useDoseTexts();
   const { doses, exemption } = scheduled;
   const nextDose = getNextDose(scheduled);
 
@@ -53,8 +53,11 @@ function useSummaryLines({ schedule, scheduled }: VaccineCardProps): string[] {
   const names = getOpenAlternatives(scheduled, schedule.vaccines)
     .map(({ name }) => name)
     .join(t('common.listSeparator'));
+  // A dose that cannot be caught up shows its last day without opening the detail.
+  const hasFinalDeadline = scheduled.vaccine.allowsCatchUp === false;
   return [
     timing && doses.length > 1 ? joinParts([doseLabel, timing]) : timing,
+    hasFinalDeadline ? formatDeadline(nextDose) : undefined,
     advice ??
       (names ? t('vaccines.advice.alternatives', { names }) : undefined),
   ].filter(line => line !== undefined);
@@ -125,11 +128,11 @@ export function VaccineCard({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, padding: 0, paddingBottom: 10 },
+  card: { gap: 0, padding: 0, paddingBottom: SPACING.md },
   summary: {
     gap: 2,
     paddingTop: 14,
-    paddingBottom: SPACING.xs,
+    paddingBottom: 6,
     paddingHorizontal: 14,
     minHeight: MIN_TOUCH_SIZE,
   },

@@ -18,7 +18,7 @@ import type { Vaccine } from '../../types/feed';
 import type { ScreenProps } from '../../types/navigation';
 import { ChildDoses } from './ChildDoses';
 import { DoctorNote } from './DoctorNote';
-import { DoseRow } from './DoseRow';
+import { CatalogueDoseRow } from './DoseRow';
 import { VACCINE_ART } from './vaccineArt';
 
 function Doses({ vaccine }: { vaccine: Vaccine }): ReactElement {
@@ -44,7 +44,7 @@ function Doses({ vaccine }: { vaccine: Vaccine }): ReactElement {
       )}
       <ListGroup>
         {vaccine.doses.map(dose => (
-          <DoseRow key={dose.index} dose={dose} />
+          <CatalogueDoseRow key={dose.index} dose={dose} />
         ))}
       </ListGroup>
       <DoctorNote />

@@ -9,7 +9,6 @@ import { Illustration } from '../../components/Illustration';
 import { CardList } from '../../components/layout/CardList';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { ListGroup, ListRow } from '../../components/ListRow';
-import { ProfileAvatar } from '../../components/ProfileAvatar';
 import { getAge } from '../../domain/age';
 import type { HistoryDay } from '../../domain/vaccines/history';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -19,7 +18,7 @@ import {
   selectLocalizedCheckups,
   selectVaccineHistory,
 } from '../../store/selectors/vaccineSelectors';
-import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
+import { SPACING } from '../../theme/metrics';
 import type { ScreenProps } from '../../types/navigation';
 import type { CheckupRecord, Child } from '../../types/records';
 import { TitleRow } from './TitleRow';
@@ -89,8 +88,7 @@ export function VaccineHistoryScreen({
   };
   return (
     <StackScreen
-      title={t('vaccines.history.title')}
-      headerControl={<ProfileAvatar profile={child} size={MIN_TOUCH_SIZE} />}
+      title={t('vaccines.history.childTitle', { name: child.name })}
       footer={
         <Button
           variant="secondary"
@@ -106,7 +104,7 @@ export function VaccineHistoryScreen({
         renderItem={({ item }) => <DayGroup child={child} day={item} />}
         ListEmptyComponent={
           <EmptyState
-            illustration="syringe"
+            illustration="openBook"
             title={t('vaccines.history.empty.title')}
             message={t('vaccines.history.empty.message')}
             action={vaccines.length > 0 ? visitAction : undefined}

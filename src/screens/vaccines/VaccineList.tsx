@@ -30,7 +30,7 @@ export function VaccineList({
   if (vaccines.length === 0) {
     return (
       <EmptyState
-        illustration="syringe"
+        illustration="spiralCalendar"
         title={t('vaccines.empty.title')}
         message={t('vaccines.empty.message')}
       />

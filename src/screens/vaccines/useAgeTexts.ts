@@ -5,21 +5,21 @@ import {
   getRecommendedAge,
   type PublishedAge,
 } from '../../domain/vaccines/publishedAges';
-import { useFormatters } from '../../i18n/LocaleProvider';
 import type { Dose } from '../../types/feed';
 
 interface AgeTexts {
   /** "4 months" or "1 year 6 months". */
   formatMonths(monthCount: number): string;
   formatRecommendedAge(dose: Dose): string;
-  /** "Usual age: 2 months · Before 1 year". */
-  formatAgeWindow(dose: Dose): string;
+  /** "Usual age: 2 months". */
+  formatUsualAge(dose: Dose): string;
+  /** "Before 1 year" or "By 24 weeks". */
+  formatAgeLimit(dose: Dose): string | undefined;
 }
 
 /** Words the ages of the catalogue, which apply to every child. */
 export function useAgeTexts(): AgeTexts {
   const { t } = useTranslation();
-  const { joinParts } = useFormatters();
 
   function formatMonths(monthCount: number): string {
     if (monthCount < 12) {
@@ -53,19 +53,18 @@ export function useAgeTexts(): AgeTexts {
       : formatAge(getRecommendedAge(dose.recAgeDays));
   }
 
-  function formatAgeWindow(dose: Dose): string {
+  function formatUsualAge(dose: Dose): string {
     const age = formatRecommendedAge(dose);
-    if (dose.isPreschoolYear) {
-      return age;
-    }
-    const limit =
-      dose.maxAgeDays === undefined ? undefined : getAgeLimit(dose.maxAgeDays);
-    return joinParts([
-      t('vaccines.ages.recommended', { age }),
-      limit &&
-        t(`vaccines.ages.limit.${limit.unit}`, { age: formatAge(limit) }),
-    ]);
+    return dose.isPreschoolYear ? age : t('vaccines.ages.recommended', { age });
   }
 
-  return { formatMonths, formatRecommendedAge, formatAgeWindow };
+  function formatAgeLimit(dose: Dose): string | undefined {
+    if (dose.isPreschoolYear || dose.maxAgeDays === undefined) {
+      return undefined;
+    }
+    const limit = getAgeLimit(dose.maxAgeDays);
+    return t(`vaccines.ages.limit.${limit.unit}`, { age: formatAge(limit) });
+  }
+
+  return { formatMonths, formatRecommendedAge, formatUsualAge, formatAgeLimit };
 }

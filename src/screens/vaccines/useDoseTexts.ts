@@ -15,7 +15,7 @@ type NamedDose = Pick<
   'vaccineId' | 'doseIndex' | 'vaccineName'
 >;
 
-type TimingKey = 'given' | 'dueFrom' | 'recommendedFrom' | 'wasDueBy';
+type TimingKey = 'given' | 'dueFrom' | 'recommendedFrom' | 'wasDueBy' | 'until';
 
 interface DoseDescription {
   /** "Due from 9 Feb". */
@@ -28,6 +28,8 @@ interface DoseTexts {
   /** "5-in-1, dose 3", or "BCG" for a vaccine with one dose. */
   formatDoseTitle(dose: NamedDose): string;
   formatReason(earliest: EarliestDoseDate): string;
+  /** "Until 10 Dec"; absent without a last day, and once it has passed. */
+  formatDeadline(dose: ScheduledDose): string | undefined;
   describeDose(dose: ScheduledDose): DoseDescription;
 }
 
@@ -77,6 +79,16 @@ export function useDoseTexts(): DoseTexts {
     );
   }
 
+  function formatDeadline({
+    state,
+    hasPeriodEnded,
+    window,
+  }: ScheduledDose): string | undefined {
+    return state === 'overdue' || hasPeriodEnded
+      ? undefined
+      : formatTiming('until', window.maxDate);
+  }
+
   function describeDose(dose: ScheduledDose): DoseDescription {
     const { vaccine, record, window, earliest, targetDate } = dose;
     const recommendation = {
@@ -116,5 +128,5 @@ export function useDoseTexts(): DoseTexts {
     }
   }
 
-  return { formatDoseTitle, formatReason, describeDose };
+  return { formatDoseTitle, formatReason, formatDeadline, describeDose };
 }

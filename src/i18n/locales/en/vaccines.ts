@@ -5,7 +5,7 @@ export const vaccines = {
     checkups: 'Checkups',
   },
   dose: 'Dose {{index}}',
-  doseTitle: '{{name}}, dose {{index}}',
+  doseTitle: '{{name}}, dose\u00a0{{index}}',
   doseCount_one: '{{count}} dose',
   doseCount_other: '{{count}} doses',
   liveVaccine: 'Live vaccine',
@@ -129,6 +129,7 @@ export const vaccines = {
   },
   history: {
     title: 'History',
+    childTitle: 'History for {{name}}',
     empty: {
       title: 'No records yet',
       message:
@@ -145,6 +146,7 @@ export const vaccines = {
     from: 'From {{date}}',
     attended: 'Attended {{date}}',
     editorTitle: 'Record checkup',
+    about: 'About this checkup',
     empty: {
       title: 'No checkups listed',
       message: 'They will appear here once the city publishes them.',
@@ -163,7 +165,7 @@ export const vaccines = {
     inDays_one: 'In {{count}} day',
     inDays_other: 'In {{count}} days',
     inMonths: 'In {{monthCount}} months',
-    olderDoses_one: '{{count}} earlier dose isn’t recorded',
-    olderDoses_other: '{{count}} earlier doses aren’t recorded',
+    olderDoses_one: '{{count}} earlier dose to record',
+    olderDoses_other: '{{count}} earlier doses to record',
   },
 };

@@ -8,7 +8,7 @@ export const vaccines = {
   edit: '編集',
   doctorNote: '日付は目安です。実際の日程は、かかりつけ医にご確認ください。',
   addChild: {
-    title: 'お子さんを登録しましょう',
+    title: 'お子さんを登録',
     message: '予防接種や健診の時期がわかり、記録も残せます。',
   },
   empty: {
@@ -16,7 +16,7 @@ export const vaccines = {
     message: '市が公開すると、ここに表示されます。',
   },
   progress: {
-    done_other: '定期接種 {{count}}回中{{doneCount}}回完了',
+    done_other: '定期接種 {{doneCount}}/{{count}}回',
     dueNow_other: 'いま受けられる接種が{{count}}件',
     nothingDue: 'いま受ける接種はありません',
   },
@@ -32,10 +32,10 @@ export const vaccines = {
     notNeeded: '接種不要',
   },
   timing: {
-    given: '{{date}}に接種',
+    given: '{{date}}',
     completed: '{{date}}に完了',
     dueFrom: '{{date}}から接種できます',
-    recommendedFrom: 'おすすめは{{date}}から',
+    recommendedFrom: '推奨は{{date}}から',
     wasDueBy: '期限は{{date}}でした',
     until: '期限は{{date}}',
   },
@@ -68,7 +68,7 @@ export const vaccines = {
     markNotNeeded: '接種不要にする',
     markNeeded: 'スケジュールに戻す',
     notNeededHint:
-      '医師から{{name}}には不要と言われた場合に、リマインダーを止められます。',
+      '医師に不要と言われたときは、{{name}}のこのワクチンのリマインダーを止められます。',
     notNeeded:
       '{{name}}は「接種不要」に設定されています。リマインダーは届きません。',
   },
@@ -98,7 +98,7 @@ export const vaccines = {
   },
   visit: {
     title: 'まとめて記録',
-    hint: 'その日に受けたのが何回目かをタップしてください。',
+    hint: 'その日に受けた回の数字をタップします。',
     save_other: '{{count}}件を保存',
     saved_other: '{{count}}件の接種を記録しました',
     noDose: '受けた接種を1つ以上選んでください。',
@@ -112,6 +112,7 @@ export const vaccines = {
   },
   history: {
     title: '接種・健診の履歴',
+    childTitle: '{{name}}の履歴',
     empty: {
       title: 'まだ記録がありません',
       message: '母子健康手帳を見ながら、受けた日ごとにまとめて記録できます。',
@@ -124,9 +125,10 @@ export const vaccines = {
       now: '受診時期',
       unrecorded: '未記録',
     },
-    from: '{{date}}から',
-    attended: '{{date}}に受診',
+    from: '{{date}}〜',
+    attended: '{{date}}',
     editorTitle: '健診を記録',
+    about: 'この健診について',
     empty: {
       title: '健診の情報はありません',
       message: '市が公開すると、ここに表示されます。',
@@ -141,7 +143,7 @@ export const vaccines = {
   },
   comingUp: {
     title: 'これからの予定',
-    from: '{{date}}から',
+    from: '{{date}}〜',
     inDays_other: 'あと{{count}}日',
     inMonths: '{{monthCount}}か月後',
     olderDoses_other: '未記録の定期接種が{{count}}件あります',

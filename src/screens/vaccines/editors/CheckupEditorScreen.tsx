@@ -4,6 +4,7 @@ import * as z from 'zod';
 
 import { useConfirmation } from '../../../components/feedback/ConfirmationProvider';
 import { EditorScreen } from '../../../components/layout/EditorScreen';
+import { TextSection } from '../../../components/TextSection';
 import { useEditor } from '../../../hooks/useEditor';
 import { useStateSnapshot } from '../../../hooks/useStateSnapshot';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
@@ -82,6 +83,10 @@ export function CheckupEditorScreen({
         name="date"
         label={t('vaccines.editor.date')}
         child={child}
+      />
+      <TextSection
+        title={t('vaccines.checkups.about')}
+        text={scheduled?.checkup.description ?? ''}
       />
       {record && (
         <DeleteRecordButton

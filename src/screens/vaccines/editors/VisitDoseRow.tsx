@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
@@ -18,6 +18,9 @@ import { useTheme } from '../../../theme/theme';
 import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
 import { DoseMarker } from '../DoseMarker';
 import { useDoseTexts } from '../useDoseTexts';
+
+/** At the default text size. With less room than this, the doses wrap below the name. */
+const MIN_NAME_WIDTH = 96;
 
 interface SelectionProps {
   selection: readonly DoseReference[];
@@ -81,9 +84,10 @@ export function VisitDoseRow({
   scheduled,
   ...selectionProps
 }: SelectionProps & { scheduled: ScheduledVaccine }): ReactElement {
+  const flexBasis = MIN_NAME_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={styles.row}>
-      <AppText variant="label" style={styles.name}>
+      <AppText variant="label" style={[styles.name, { flexBasis }]}>
         {scheduled.vaccine.name}
       </AppText>
       <View style={styles.doses}>
