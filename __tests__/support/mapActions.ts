@@ -6,6 +6,7 @@ import {
   createPhone,
   flushUpdates,
   launchApp,
+  waitForRequests,
   type PhoneOptions,
   type TestPhone,
 } from './renderApp';
@@ -34,4 +35,30 @@ export async function launchMap(phone: TestPhone) {
 export async function pressMap(coordinate: Coordinate) {
   fireEvent(screen.getByTestId('map'), 'press', coordinate);
   await flushUpdates();
+}
+
+export async function setOnline(phone: TestPhone, isOnline: boolean) {
+  phone.networkMonitor.setOnline(isOnline);
+  await waitForRequests();
+}
+
+/** Holds the result of the next call of `methodName`, and returns the function that releases it. */
+export function deferNextResult<Name extends string, Argument, Result>(
+  port: Record<NoInfer<Name>, (argument: Argument) => Promise<Result>>,
+  methodName: Name,
+) {
+  const method = port[methodName];
+  let releaseResult: () => void;
+  const release = new Promise<void>(resolve => {
+    releaseResult = resolve;
+  });
+  port[methodName] = async argument => {
+    port[methodName] = method;
+    const [result] = await Promise.all([method(argument), release]);
+    return result;
+  };
+  return async () => {
+    releaseResult();
+    await flushUpdates();
+  };
 }

@@ -7,8 +7,8 @@ export const WORLD_WIDTH_POINTS = 256;
 /** A phone's screen spans a little over 1 km. */
 export const STREET_ZOOM = 15;
 
-/** About 200 m, so that a single point or a few steps still show their streets. */
-const MIN_BOUNDING_DEGREES = 0.002;
+/** About 400 m, so that a single point or a few steps still show their streets. */
+const MIN_BOUNDING_DEGREES = 0.004;
 
 /** Degrees of latitude that span as many points as one degree of longitude. */
 function getLatScale(lat: number): number {

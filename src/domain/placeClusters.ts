@@ -4,11 +4,11 @@ import type { Coordinate } from '../types/feed';
 import type { MapRegion, MapSize, Place } from '../types/map';
 import { sortBy } from './collections';
 import { getRegionCorners, getZoom, WORLD_WIDTH_POINTS } from './mapRegion';
+import { areColocated } from './places';
 
-/** A whole city is a single cluster at this zoom. */
-const MIN_ZOOM = 7;
-/** The closest zoom that both platforms' maps reach. */
-const MAX_ZOOM = 19;
+/** At this zoom the cluster radius is under 40 m, so every group is a site. */
+const MAX_CLUSTER_ZOOM = 18;
+const EXPANSION_ZOOM_STEP = 2;
 const CLUSTER_RADIUS_POINTS = 64;
 /** Includes the markers that are partly on screen. */
 const OVERSCAN_FACTOR = 1.2;
@@ -20,7 +20,7 @@ interface PointProperties {
 
 export type ClusterIndex = Supercluster<PointProperties, object>;
 
-/** Places that separate at `expansionZoom`. */
+/** Places that are too close to draw apart at the index's zoom. */
 export interface Cluster {
   kind: 'cluster';
   coordinate: Coordinate;
@@ -28,13 +28,22 @@ export interface Cluster {
   expansionZoom: number;
 }
 
-/** One place, or several that no zoom separates, in their input order. */
+/** A place and those colocated with it, in their input order. */
 export interface Site {
   kind: 'site';
   places: [Place, ...Place[]];
 }
 
-export function buildClusterIndex(places: readonly Place[]): ClusterIndex {
+export function getClusterZoom(region: MapRegion, size: MapSize): number {
+  const zoom = Math.round(getZoom(region, size));
+  return Math.min(MAX_CLUSTER_ZOOM, Math.max(0, zoom));
+}
+
+/** Clusters for one `zoom` only, since indexing every level would delay a layer toggle. */
+export function buildClusterIndex(
+  places: readonly Place[],
+  zoom: number,
+): ClusterIndex {
   const points = places.map(
     (place, placeIndex): PointFeature<PointProperties> => ({
       type: 'Feature',
@@ -46,21 +55,21 @@ export function buildClusterIndex(places: readonly Place[]): ClusterIndex {
     }),
   );
   return new Supercluster<PointProperties, object>({
-    minZoom: MIN_ZOOM,
-    maxZoom: MAX_ZOOM,
+    minZoom: zoom,
+    maxZoom: zoom,
     radius: CLUSTER_RADIUS_POINTS,
     extent: WORLD_WIDTH_POINTS,
-    // Without a JIT, small leaves build the index faster than the default of 64.
-    nodeSize: 8,
+    // Without a JIT, small leaves cluster faster than the default of 64.
+    nodeSize: 16,
   }).load(points);
 }
 
-/** Returns what to draw in `region`. The count is bounded by `size`, not by the index. */
+/** Returns what to draw in `region`. The count is bounded by the screen, not by the index. */
 export function getVisibleGroups(
   index: ClusterIndex,
   region: MapRegion,
-  size: MapSize,
 ): (Cluster | Site)[] {
+  const zoom = index.options.maxZoom;
   const [southWest, northEast] = getRegionCorners({
     ...region,
     latDelta: region.latDelta * OVERSCAN_FACTOR,
@@ -68,28 +77,26 @@ export function getVisibleGroups(
   });
   const features = index.getClusters(
     [southWest.lon, southWest.lat, northEast.lon, northEast.lat],
-    Math.min(MAX_ZOOM, Math.round(getZoom(region, size))),
+    zoom,
   );
 
   return features.map(({ geometry, properties }) => {
     if ('place' in properties) {
       return { kind: 'site', places: [properties.place] };
     }
-    const { cluster_id: clusterId, point_count: placeCount } = properties;
-    const expansionZoom = index.getClusterExpansionZoom(clusterId);
-    if (expansionZoom > MAX_ZOOM) {
-      const places = sortBy(
-        index.getLeaves(clusterId, placeCount),
-        leaf => leaf.properties.placeIndex,
-      ).map(leaf => leaf.properties.place);
-      return { kind: 'site', places: places as Site['places'] };
+    const places = sortBy(
+      index.getLeaves(properties.cluster_id, Infinity),
+      leaf => leaf.properties.placeIndex,
+    ).map(leaf => leaf.properties.place) as Site['places'];
+    if (places.every(place => areColocated(places[0], place))) {
+      return { kind: 'site', places };
     }
     const [lon, lat] = geometry.coordinates as [number, number];
     return {
       kind: 'cluster',
       coordinate: { lat, lon },
-      placeCount,
-      expansionZoom,
+      placeCount: places.length,
+      expansionZoom: Math.min(MAX_CLUSTER_ZOOM, zoom + EXPANSION_ZOOM_STEP),
     };
   });
 }

@@ -10,8 +10,8 @@ import { sortBy } from './collections';
 import { getDistanceMeters } from './geo';
 import { localizeItem } from './localization';
 
-/** Spans every group of places that the map draws as one marker at its closest zoom. */
-const SITE_DIAMETER_METERS = 40;
+/** About one building, whose coordinate differs a little between datasets. */
+const SITE_RADIUS_METERS = 40;
 const CITY_RADIUS_METERS = 15_000;
 
 export function toPlaceReference({ dataset, item }: Place): PlaceReference {
@@ -74,15 +74,17 @@ export function sortPlacesByDistance(
   return sortBy(places, place => getDistanceMeters(origin, place.item));
 }
 
+export function areColocated(place: Place, other: Place): boolean {
+  return getDistanceMeters(place.item, other.item) <= SITE_RADIUS_METERS;
+}
+
 /** Returns the other places at the site of `place`, such as events in one building. */
 export function findColocatedPlaces(
   places: readonly Place[],
   place: Place,
 ): Place[] {
   return places.filter(
-    other =>
-      other.item !== place.item &&
-      getDistanceMeters(place.item, other.item) <= SITE_DIAMETER_METERS,
+    other => other.item !== place.item && areColocated(place, other),
   );
 }
 

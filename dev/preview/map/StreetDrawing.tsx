@@ -20,6 +20,8 @@ export const MAP_PALETTES = {
   },
 };
 
+const MAX_SIDE_STREET_METERS_PER_PIXEL = 16;
+
 interface StreetDrawingProps extends Pick<
   MapViewProps,
   'colorScheme' | 'routeLine'
@@ -69,7 +71,8 @@ export function StreetDrawing({
         stroke={palette.river}
         strokeWidth={Math.max(4, river.widthMeters / camera.metersPerPixel)}
       />
-      {drawStreets(false, 22)}
+      {camera.metersPerPixel < MAX_SIDE_STREET_METERS_PER_PIXEL &&
+        drawStreets(false, 22)}
       {drawStreets(true, 48)}
       {routeLine && (
         <path

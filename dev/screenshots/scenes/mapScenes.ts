@@ -65,6 +65,18 @@ function selectResult(name: RegExp): Step {
   return ({ pressControl }) => pressControl('button', name);
 }
 
+const SELECT_EVENT = [
+  openMap,
+  searchPlaces('手形'),
+  selectResult(/print|手形/i),
+];
+
+const OPEN_EVENT_MAP_CARD: Step[] = [
+  ...SELECT_EVENT,
+  ({ pressControl, t }) => pressControl('button', t('map.viewEvent')),
+  ({ scrollContent }) => scrollContent(260),
+];
+
 export const MAP_SCENES: Scene[] = [
   buildScene('overview', query, [openMap]),
   buildScene('clusters', query, [openMap, zoomOut]),
@@ -77,11 +89,13 @@ export const MAP_SCENES: Scene[] = [
     searchPlaces('サロンどんぐり'),
     selectResult(/Donguri|どんぐり/),
   ]),
-  buildScene('event', query, [
-    openMap,
-    searchPlaces('手形'),
-    selectResult(/print|手形/i),
+  buildScene('event', query, SELECT_EVENT),
+  buildScene('detail-card', query, OPEN_EVENT_MAP_CARD),
+  buildScene('detail-card-offline', query, [
+    disconnectNetwork,
+    ...OPEN_EVENT_MAP_CARD,
   ]),
+  buildScene('detail-card-without-key', noMapQuery, OPEN_EVENT_MAP_CARD),
   buildScene('locate-denied', deniedQuery, [openMap, pressLocate]),
   buildScene('route', query, [openMap, pressMarker, pressRoute]),
   buildScene('route-refused', query, [refuseRoutes, pressShortcut]),

@@ -5,16 +5,27 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { useConfirmation } from '../../components/feedback/ConfirmationProvider';
 import { useToast } from '../../components/feedback/ToastProvider';
-import { IconButton } from '../../components/IconButton';
+import { IconButton, type IconButtonProps } from '../../components/IconButton';
 import { useDependencies } from '../../ports/dependencies';
 import { useAppDispatch } from '../../store/hooks';
 import { mapViewChanged } from '../../store/slices/mapSlice';
 import { requestLocation } from '../../store/thunks/locationThunks';
-import { SPACING } from '../../theme/metrics';
+import { RADIUS, SPACING } from '../../theme/metrics';
+import { useTheme } from '../../theme/theme';
 import type { Coordinate } from '../../types/feed';
 
 interface MapButtonsProps {
   onLocate: (location: Coordinate) => void;
+}
+
+/** The outline sets the button apart from a dark map, where its shadow does not show. */
+function FloatingButton(props: IconButtonProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.outline, { borderColor: colors.border }]}>
+      <IconButton {...props} />
+    </View>
+  );
 }
 
 function LocateButton({ onLocate }: MapButtonsProps): ReactElement {
@@ -51,7 +62,7 @@ function LocateButton({ onLocate }: MapButtonsProps): ReactElement {
   }
 
   return (
-    <IconButton
+    <FloatingButton
       icon="crosshairs-gps"
       accessibilityLabel={t('map.locate.label')}
       isBusy={isLocating}
@@ -66,7 +77,7 @@ export function MapButtons({ onLocate }: MapButtonsProps): ReactElement {
   const dispatch = useAppDispatch();
   return (
     <View style={styles.column}>
-      <IconButton
+      <FloatingButton
         icon="format-list-bulleted"
         accessibilityLabel={t('map.showList')}
         onPress={() => dispatch(mapViewChanged('list'))}
@@ -92,6 +103,7 @@ export function ShowMapButton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  outline: { borderWidth: 1, borderRadius: RADIUS.full },
   column: {
     position: 'absolute',
     right: SPACING.md,

@@ -38,7 +38,11 @@ export function MapCard({
     <Animated.View
       style={[
         styles.card,
-        { backgroundColor: colors.surface, transform: [{ translateY }] },
+        {
+          backgroundColor: colors.surface,
+          borderColor: colors.border,
+          transform: [{ translateY }],
+        },
       ]}
     >
       <ScrollView
@@ -76,6 +80,7 @@ const styles = StyleSheet.create({
     marginBottom: SPACING.md,
     paddingTop: 6,
     paddingBottom: SPACING.lg,
+    borderWidth: 1,
     borderRadius: RADIUS.sheet,
     boxShadow: SHADOWS.floating,
   },

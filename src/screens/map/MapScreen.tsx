@@ -3,7 +3,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen } from '../../components/layout/Screen';
-import { useFeedStatus } from '../../hooks/useFeedStatus';
 import { useDependencies } from '../../ports/dependencies';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
@@ -21,6 +20,7 @@ import {
   closeMapCard,
   startNursingRoomRoute,
 } from '../../store/thunks/mapThunks';
+import { RADIUS } from '../../theme/metrics';
 import type { TabScreenProps } from '../../types/navigation';
 import { MapButtons, ShowMapButton } from './MapButtons';
 import { MapControls } from './MapControls';
@@ -56,7 +56,6 @@ export function MapScreen(props: TabScreenProps<'Map'>): ReactElement {
   const dispatch = useAppDispatch();
   const safeArea = useSafeAreaInsets();
   const { height, fontScale } = useWindowDimensions();
-  const feedStatus = useFeedStatus(['facilities', 'salons', 'events']);
   const isOnline = useAppSelector(selectIsOnline);
   const hasPlaces = useAppSelector(selectHasPlaces);
   const hasCard = useAppSelector(selectHasMapCard);
@@ -71,8 +70,7 @@ export function MapScreen(props: TabScreenProps<'Map'>): ReactElement {
     MapView !== null && initialCenter !== undefined && isOnline && hasPlaces;
   const isMapCovered = isMapAvailable && isListRequested;
   const isMapShown = isMapAvailable && !isListRequested;
-  const isCardShown =
-    hasCard && !isMapCovered && feedStatus.availability === 'ready';
+  const isCardShown = hasCard && hasPlaces && !isMapCovered;
   const isCompact = height / fontScale < COMPACT_HEIGHT;
 
   usePlaceParameter(props);
@@ -96,13 +94,15 @@ export function MapScreen(props: TabScreenProps<'Map'>): ReactElement {
       >
         {!(isCardShown && isCompact) && <MapControls />}
       </View>
-      <View style={styles.body}>
+      <View
+        style={[styles.body, isCardShown && !isMapShown && styles.behindCard]}
+      >
         {isMapShown ? (
           <MapButtons
             onLocate={location => mapRef.current?.showLocation(location)}
           />
         ) : (
-          <PlaceList feedStatus={feedStatus} />
+          <PlaceList />
         )}
         {isMapCovered && <ShowMapButton />}
       </View>
@@ -124,5 +124,6 @@ export function MapScreen(props: TabScreenProps<'Map'>): ReactElement {
 const styles = StyleSheet.create({
   // The card scrolls rather than leave less of the map than `minHeight`.
   body: { flex: 1, minHeight: 160, pointerEvents: 'box-none' },
+  behindCard: { marginBottom: -RADIUS.sheet },
   cardSlot: { flexShrink: 1 },
 });

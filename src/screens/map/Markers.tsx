@@ -53,7 +53,7 @@ export function PlaceMarker({
       </Circle>
       {placeCount > 1 && (
         <View style={[styles.countBadge, { borderColor: color }]}>
-          <AppText variant="badge" allowFontScaling={false} style={{ color }}>
+          <AppText variant="badge" maxFontSizeMultiplier={1} style={{ color }}>
             {placeCount}
           </AppText>
         </View>
@@ -70,7 +70,7 @@ export function ClusterMarker({
   const digitCount = String(placeCount).length;
   return (
     <Circle size={32 + 6 * digitCount} color={MARKER_COLORS.cluster}>
-      <AppText variant="label" allowFontScaling={false} style={styles.count}>
+      <AppText variant="label" maxFontSizeMultiplier={1} style={styles.count}>
         {placeCount}
       </AppText>
     </Circle>

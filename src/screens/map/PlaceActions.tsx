@@ -89,5 +89,10 @@ export function DeviceMapsButton({ place }: { place: Place }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, minHeight: 48, paddingHorizontal: SPACING.sm },
+  button: {
+    flexGrow: 1,
+    gap: SPACING.xs,
+    minHeight: 48,
+    paddingHorizontal: SPACING.sm,
+  },
 });

@@ -7,6 +7,7 @@ import { HighlightContext } from '../../components/Highlight';
 import { CardList } from '../../components/layout/CardList';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { getPlaceKey, toPlaceReference } from '../../domain/places';
+import { useFeedStatus } from '../../hooks/useFeedStatus';
 import { useFormatters } from '../../i18n/LocaleProvider';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
@@ -19,6 +20,7 @@ import { mapLayersChanged } from '../../store/slices/filtersSlice';
 import {
   mapKeywordChanged,
   placeSelected,
+  selectIsFindingNursingRoom,
   selectIsSearchingPlaces,
   selectMapKeyword,
 } from '../../store/slices/mapSlice';
@@ -29,45 +31,52 @@ import { ResultCount } from '../city/ListControls';
 import { ListPlaceholder } from '../city/ListPlaceholder';
 import { PlaceListCard } from './PlaceListCard';
 
-interface PlaceListProps {
-  feedStatus: FeedStatus;
-}
-
-function ListHeader({
+function ConnectionBanners({
   feedStatus,
-  placeCount,
-}: PlaceListProps & { placeCount: number }): ReactElement {
+}: {
+  feedStatus: FeedStatus;
+}): ReactElement | null {
   const { t } = useTranslation();
-  const { joinParts } = useFormatters();
   const isOnline = useAppSelector(selectIsOnline);
-  const location = useAppSelector(selectLocation);
+  // The shortcut's card leaves room for few rows, so the banners are omitted.
+  const isFindingNursingRoom = useAppSelector(selectIsFindingNursingRoom);
+  if (!feedStatus.isStale || isFindingNursingRoom) {
+    return null;
+  }
   return (
-    <>
-      {feedStatus.isStale && (
-        <View style={styles.banners}>
-          {!isOnline && (
-            <Banner
-              tone="info"
-              icon="map-outline"
-              message={t('map.needsConnection')}
-            />
-          )}
-          <OfflineBanner status={feedStatus} />
-        </View>
+    <View style={styles.banners}>
+      {!isOnline && (
+        <Banner
+          tone="info"
+          icon="map-outline"
+          message={t('map.needsConnection')}
+        />
       )}
-      <ResultCount
-        text={joinParts([
-          t('map.count', { count: placeCount }),
-          location ? t('map.nearestFirst') : undefined,
-        ])}
-      />
-    </>
+      {feedStatus.availability === 'ready' && (
+        <OfflineBanner status={feedStatus} />
+      )}
+    </View>
   );
 }
 
-export function PlaceList({ feedStatus }: PlaceListProps): ReactElement {
+function PlaceCount({ count }: { count: number }): ReactElement {
+  const { t } = useTranslation();
+  const { joinParts } = useFormatters();
+  const location = useAppSelector(selectLocation);
+  return (
+    <ResultCount
+      text={joinParts([
+        t('map.count', { count }),
+        location ? t('map.nearestFirst') : undefined,
+      ])}
+    />
+  );
+}
+
+export function PlaceList(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const feedStatus = useFeedStatus(['facilities', 'salons', 'events']);
   const places = useAppSelector(selectListedPlaces);
   const hasPlaces = useAppSelector(selectHasPlaces);
   const keyword = useAppSelector(selectMapKeyword);
@@ -100,9 +109,10 @@ export function PlaceList({ feedStatus }: PlaceListProps): ReactElement {
         queryKey={JSON.stringify([activeLayers, keyword])}
         keyboardDismissMode="on-drag"
         ListHeaderComponent={
-          places.length > 0 ? (
-            <ListHeader feedStatus={feedStatus} placeCount={places.length} />
-          ) : null
+          <>
+            <ConnectionBanners feedStatus={feedStatus} />
+            {places.length > 0 && <PlaceCount count={places.length} />}
+          </>
         }
         ListFooterComponent={<View style={styles.buttonClearance} />}
         ListEmptyComponent={

@@ -30,7 +30,7 @@ export const PlaceListCard = memo(function PlaceListCard({
   const { tones } = useTheme();
   const layerColors = useLayerColors();
   const { joinParts } = useFormatters();
-  const { title, venueName, area } = usePlaceTexts(place);
+  const { title, venueName, wardName, distance } = usePlaceTexts(place);
   const [layer] = getPlaceLayers(place);
   const { foreground, background } = layer ? layerColors[layer] : tones.neutral;
 
@@ -55,13 +55,12 @@ export const PlaceListCard = memo(function PlaceListCard({
           <AppText variant="bodyBold">
             <Highlight text={title} />
           </AppText>
-          <LocationLine>
-            <Highlight
-              text={
-                place.dataset === 'events' ? joinParts([venueName, area]) : area
-              }
-            />
-          </LocationLine>
+          {place.dataset === 'events' && (
+            <AppText variant="caption">
+              <Highlight text={venueName} />
+            </AppText>
+          )}
+          <LocationLine>{joinParts([wardName, distance])}</LocationLine>
         </View>
       </View>
       <PlaceSchedule place={place} />

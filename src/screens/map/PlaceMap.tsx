@@ -50,7 +50,8 @@ export function PlaceMap({
 }: PlaceMapProps): ReactElement {
   const dispatch = useAppDispatch();
   const { colorScheme } = useTheme();
-  const [size, setSize] = useState<MapSize>(useWindowDimensions());
+  const windowSize = useWindowDimensions();
+  const [size, setSize] = useState<MapSize>(windowSize);
   const [initialRegion] = useState(() =>
     getRegionAtZoom(initialCenter, STREET_ZOOM, size),
   );

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
+import { useFeedStatus } from '../../hooks/useFeedStatus';
+import { useFormatters } from '../../i18n/LocaleProvider';
 import { useAppSelector } from '../../store/hooks';
 import {
   selectListedPlaces,
@@ -12,16 +14,24 @@ import {
   selectRouteOrigin,
 } from '../../store/slices/mapSlice';
 import type { Place } from '../../types/map';
+import { LocationLine } from '../city/LocationLine';
 import { SaveButton } from '../shared/SaveButton';
+import { ColocatedPlaces } from './ColocatedPlaces';
 import { LayerBadges } from './LayerBadges';
 import { MapCard } from './MapCard';
 import { OriginStatus } from './OriginStatus';
 import { DeviceMapsButton, PlaceActions } from './PlaceActions';
-import { PlaceDetails } from './PlaceDetails';
 import { PlaceSchedule } from './PlaceSchedule';
 import { RouteDetails } from './RouteDetails';
 import { usePlaceTexts } from './usePlaceTexts';
 import type { RouteQuery } from './useRouteQuery';
+
+const NO_ROOM_MESSAGE_KEYS = {
+  ready: 'map.nursingRoom.none',
+  loading: 'common.loading',
+  offline: 'common.feed.offline.message',
+  error: 'common.feed.error.message',
+} as const;
 
 interface SelectionCardProps {
   routeQuery: RouteQuery;
@@ -32,7 +42,8 @@ function PlaceCard({
   place,
   ...routeProps
 }: SelectionCardProps & { place: Place }): ReactElement {
-  const { title } = usePlaceTexts(place);
+  const { joinParts } = useFormatters();
+  const { title, venueName, address, distance } = usePlaceTexts(place);
   const isRouting = useAppSelector(selectRouteOrigin) !== null;
   return (
     <MapCard
@@ -55,11 +66,15 @@ function PlaceCard({
     >
       <LayerBadges place={place} />
       <PlaceSchedule place={place} />
-      {isRouting ? (
-        <RouteDetails {...routeProps} />
-      ) : (
-        <PlaceDetails place={place} />
+      {!(isRouting && routeProps.isMapAvailable) && (
+        <LocationLine>
+          {joinParts([
+            distance,
+            place.dataset === 'events' ? venueName : address,
+          ])}
+        </LocationLine>
       )}
+      {isRouting ? <RouteDetails {...routeProps} /> : <ColocatedPlaces />}
     </MapCard>
   );
 }
@@ -69,6 +84,7 @@ function NursingRoomCard({
   isMapAvailable,
 }: Pick<SelectionCardProps, 'isMapAvailable'>): ReactElement {
   const { t } = useTranslation();
+  const { availability } = useFeedStatus(['facilities']);
   const hasRooms = useAppSelector(selectListedPlaces).length > 0;
   return (
     <MapCard title={t('map.nursingRoom.title')}>
@@ -79,7 +95,9 @@ function NursingRoomCard({
           )}
         />
       ) : (
-        <AppText color="textSecondary">{t('map.nursingRoom.none')}</AppText>
+        <AppText color="textSecondary">
+          {t(NO_ROOM_MESSAGE_KEYS[availability])}
+        </AppText>
       )}
     </MapCard>
   );

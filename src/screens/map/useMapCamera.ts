@@ -11,7 +11,7 @@ import type { RouteResult } from '../../ports/location';
 import type { MapViewHandle } from '../../ports/nativeViews';
 import { useAppSelector } from '../../store/hooks';
 import {
-  selectListedPlaces,
+  selectMappedPlaces,
   selectSelectedPlace,
 } from '../../store/selectors/placeSelectors';
 import {
@@ -54,7 +54,7 @@ export function useMapCamera({
   const origin = useAppSelector(selectOriginCoordinate);
   const searchMatches = useAppSelector(state =>
     selectIsSearchingPlaces(state) && !selectIsListRequested(state)
-      ? selectListedPlaces(state)
+      ? selectMappedPlaces(state)
       : null,
   );
   const padding = {

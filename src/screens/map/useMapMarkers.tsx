@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  getClusterZoom,
   getVisibleGroups,
   type Cluster,
   type Site,
@@ -53,11 +54,11 @@ export function useMapMarkers(
   const index = useAppSelector(state =>
     selectIsListRequested(state) || origin?.status === 'missing'
       ? null
-      : selectClusterIndex(state),
+      : selectClusterIndex(state, getClusterZoom(region, size)),
   );
   const groups = useMemo(
-    () => (index ? getVisibleGroups(index, region, size) : []),
-    [index, region, size],
+    () => (index ? getVisibleGroups(index, region) : []),
+    [index, region],
   );
 
   function buildClusterMarker(cluster: Cluster): MapMarker {

@@ -1,29 +1,29 @@
 import { localizeItem } from '../../domain/localization';
 import { useDistanceText } from '../../hooks/useDistanceText';
 import { useWards } from '../../hooks/useWards';
-import { useFormatters, useLanguage } from '../../i18n/LocaleProvider';
+import { useLanguage } from '../../i18n/LocaleProvider';
 import type { Place } from '../../types/map';
 
 interface PlaceTexts {
   title: string;
   /** Differs from `title` for an event. */
   venueName: string;
-  address?: string;
-  /** The ward, and the distance while the user's location is known. */
-  area: string;
+  wardName: string;
+  /** Falls back to `wardName`. */
+  address: string;
+  /** Undefined while the user's location is unknown. */
+  distance: string | undefined;
 }
 
 export function usePlaceTexts(place: Place): PlaceTexts {
   const language = useLanguage();
-  const { joinParts } = useFormatters();
-  const { getWardName } = useWards();
+  const wardName = useWards().getWardName(place.item.ward);
   const distance = useDistanceText(place.item);
-  const area = joinParts([getWardName(place.item.ward), distance]);
 
   if (place.dataset === 'events') {
     const { title, venueName } = localizeItem(place.item, language);
-    return { title, venueName, area };
+    return { title, venueName, wardName, address: wardName, distance };
   }
-  const { name, address } = localizeItem(place.item, language);
-  return { title: name, venueName: name, address, area };
+  const { name, address = wardName } = localizeItem(place.item, language);
+  return { title: name, venueName: name, wardName, address, distance };
 }

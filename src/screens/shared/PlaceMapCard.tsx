@@ -7,6 +7,7 @@ import { PressableCard } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { getRegionAtZoom, STREET_ZOOM } from '../../domain/mapRegion';
 import { getPlaceLayers } from '../../domain/places';
+import { useFormatters } from '../../i18n/LocaleProvider';
 import { useDependencies } from '../../ports/dependencies';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsOnline } from '../../store/slices/deviceSlice';
@@ -72,7 +73,8 @@ export function PlaceMapCard({ place }: { place: Place }): ReactElement {
   const { t } = useTranslation();
   const { MapView } = useDependencies();
   const showOnMap = useShowOnMap();
-  const { venueName, address, area } = usePlaceTexts(place);
+  const { joinParts } = useFormatters();
+  const { venueName, address, distance } = usePlaceTexts(place);
 
   return (
     <PressableCard
@@ -85,13 +87,8 @@ export function PlaceMapCard({ place }: { place: Place }): ReactElement {
       <View style={styles.caption}>
         <View style={styles.texts}>
           <AppText variant="bodyBold">{venueName}</AppText>
-          {address ? (
-            <AppText variant="caption" color="textSecondary">
-              {address}
-            </AppText>
-          ) : null}
           <AppText variant="caption" color="textSecondary">
-            {area}
+            {joinParts([distance, address])}
           </AppText>
         </View>
         <AppText variant="label" color="primary">

@@ -100,10 +100,10 @@ const selectSortedPlaces = createSelector(
 /** Nearest first: to the user, or else to the centre of their ward. */
 export const selectListedPlaces = createMatchSelector(selectSortedPlaces);
 
-const selectMappedPlaces = createMatchSelector(selectPlaces);
+export const selectMappedPlaces = createMatchSelector(selectPlaces);
 
 export const selectClusterIndex = createSelector(
-  [selectMappedPlaces],
+  [selectMappedPlaces, (_state: RootState, zoom: number) => zoom],
   buildClusterIndex,
 );
 

@@ -59,7 +59,7 @@ export const map = {
     openDeviceMaps: 'Open in device maps',
     privacy:
       'Your start point (to about 10 m) and destination go to the city’s server. Neither is kept.',
-    offline: 'Map needs a connection. Your maps app may work offline.',
+    offline: 'Routes need a connection. Your maps app may work offline.',
     failures: {
       noRoute: 'No route was found from this start point.',
       rateLimited: 'Too many route requests just now.',

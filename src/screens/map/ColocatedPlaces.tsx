@@ -10,18 +10,15 @@ import {
   getPlaceTitle,
   toPlaceReference,
 } from '../../domain/places';
-import { useFormatters, useLanguage } from '../../i18n/LocaleProvider';
+import { useLanguage } from '../../i18n/LocaleProvider';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectColocatedPlaces } from '../../store/selectors/placeSelectors';
 import { placeSelected } from '../../store/slices/mapSlice';
 import { SPACING } from '../../theme/metrics';
-import type { Place } from '../../types/map';
-import { LocationLine } from '../city/LocationLine';
 import { getLayerIcon } from './layerIcons';
-import { usePlaceTexts } from './usePlaceTexts';
 
 /** The other places at the selected site, which share its marker. */
-function ColocatedPlaces(): ReactElement | null {
+export function ColocatedPlaces(): ReactElement | null {
   const { t } = useTranslation();
   const language = useLanguage();
   const dispatch = useAppDispatch();
@@ -56,20 +53,6 @@ function ColocatedPlaces(): ReactElement | null {
       style={styles.row}
       contentContainerStyle={styles.rowContent}
     />
-  );
-}
-
-/** What the card says about `place` while no route is shown. */
-export function PlaceDetails({ place }: { place: Place }): ReactElement {
-  const { joinParts } = useFormatters();
-  const { venueName, address, area } = usePlaceTexts(place);
-  return (
-    <>
-      <LocationLine>
-        {joinParts([place.dataset === 'events' ? venueName : address, area])}
-      </LocationLine>
-      <ColocatedPlaces />
-    </>
   );
 }
 
