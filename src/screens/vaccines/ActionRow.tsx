@@ -23,6 +23,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     gap: SPACING.sm,
   },
   texts: { flexGrow: 1, flexShrink: 1 },
