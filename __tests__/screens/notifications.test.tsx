@@ -12,6 +12,7 @@ import {
   createPhone,
   flushUpdates,
   launchApp,
+  mountApp,
   relaunchApp,
   renderApp,
   type TestPhone,
@@ -120,6 +121,16 @@ describe('inbox', () => {
     },
   );
 
+  test('a placeholder shows until the first notices arrive', async () => {
+    const phone = await createPhone(FAMILY);
+    jest
+      .spyOn(phone.apiClient, 'sendRequest')
+      .mockReturnValue(new Promise(() => undefined));
+    await mountApp(phone);
+    await openNotifications();
+    expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+  });
+
   test('Retry loads the notices after a server error', async () => {
     const phone = await createPhone(FAMILY);
     phone.feedServer.faults.notices = 'serverError';
@@ -136,7 +147,7 @@ describe('settings', () => {
     const phone = await renderApp(FAMILY);
     await openNotifications();
     await pressTab('Settings');
-    await pressButton(/^Reminder time/);
+    await pressButton(/^Time of day/);
     await pressRadio('20:00');
     const hours = [...phone.scheduler.pending.values()].map(({ fireAt }) =>
       new Date(fireAt).getHours(),

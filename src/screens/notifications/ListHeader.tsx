@@ -24,7 +24,12 @@ export function ListHeader({
       <NotificationsOffBanner />
       <OfflineBanner status={feedStatus} />
       <View style={styles.summary}>
-        <AppText aria-live="polite" variant="bodySmall" color="textSecondary">
+        <AppText
+          aria-live="polite"
+          variant="bodySmall"
+          color="textSecondary"
+          style={styles.summaryText}
+        >
           {summary}
         </AppText>
         {action && <Button variant="text" isCompact {...action} />}
@@ -35,6 +40,7 @@ export function ListHeader({
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.sm, paddingTop: SPACING.sm },
+  summaryText: { flexShrink: 1 },
   summary: {
     flexDirection: 'row',
     flexWrap: 'wrap',

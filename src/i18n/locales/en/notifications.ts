@@ -56,7 +56,7 @@ export const notifications = {
     fromCity: 'From the city',
     remindersHint:
       'Vaccinations a week before and on the day, checkups on the day, saved events the day before',
-    reminderTime: 'Reminder time',
+    reminderTime: 'Time of day',
     cityNoticesHint: 'Citywide news, and news for your children’s ages',
     wardNotices: 'Ward notices',
     noWard: 'Choose your ward to get its notices',
