@@ -26,7 +26,7 @@ export interface Bounds {
 const EMPTY_AXIS: Axis = { min: 0, max: 100, step: 20 };
 const TICK_STEPS = [1, 2, 5, 10, 20];
 const WIDEST_TICK_STEP = 50;
-const MAX_INTERVAL_COUNT = 6;
+const MAX_INTERVAL_COUNT = 7;
 /** Keeps a value off the edge of the plot, and gives a single value a range. */
 const VALUE_PADDING = 0.1;
 

@@ -59,6 +59,7 @@ export const DIARY_GRAPH_SCENES: Scene[] = [
       await openNewChildDiary(context, 76);
       await openGrowth(context);
       await addChildWeight(context, addMonths(context.today, -10), '31');
+      await context.pressControl('button', context.t('backup.note.cancel'));
       await addChildWeight(context, context.today, '32.4');
       await context.scrollContent(200);
     },

@@ -33,7 +33,7 @@ export const diary = {
     },
     suggestions: 'Common firsts at this age',
     urgentHelpHint: 'Who to call if you’re worried right now',
-    lastMeasurement: 'Last: {{value}}, {{date}}',
+    lastMeasurement: 'Last: {{value}}\n{{date}}',
     delete: {
       action: 'Delete entry',
       title: 'Delete this entry?',
@@ -47,8 +47,6 @@ export const diary = {
   errors: {
     emptyEntry: 'Write something, or add a photo, a height or a weight.',
     textTooLong: 'Use {{maxLength}} characters or fewer.',
-    dateInFuture: 'The date can’t be in the future.',
-    dateBeforeBirth: 'The date can’t be before the birth date, {{date}}.',
     dateOutOfRange: 'Choose a date between {{from}} and {{to}}.',
     weightMissing: 'Enter your weight.',
   },
@@ -61,8 +59,8 @@ export const diary = {
   },
   graph: {
     point: '{{value}} on {{date}}',
-    change: '{{change}} since {{date}}',
-    noValue: 'Not recorded yet',
+    change: 'Change: {{change}}',
+    noValue: 'Not recorded',
   },
   growth: {
     range: '0–{{years}} y',
@@ -97,7 +95,7 @@ export const diary = {
     editWeight: 'Edit weight',
     latestWeight: 'Latest weight',
     gain: 'Gain',
-    gainBaseline: 'In this pregnancy',
+    gainBaseline: 'In total',
     week: 'Week of pregnancy',
     graphLabel: 'Pregnancy weight graph. The same values are listed below.',
     legend: {

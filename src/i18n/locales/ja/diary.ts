@@ -31,8 +31,8 @@ export const diary = {
       illness: '症状、体温、お薬、先生に言われたことなど',
     },
     suggestions: 'このころの「はじめて」',
-    urgentHelpHint: '急な病気やけがで迷ったときに',
-    lastMeasurement: '前回 {{value}}（{{date}}）',
+    urgentHelpHint: '急な病気やけがで迷ったら',
+    lastMeasurement: '前回 {{value}}\n{{date}}',
     delete: {
       action: 'この日記を削除',
       title: 'この日記を削除しますか？',
@@ -44,8 +44,6 @@ export const diary = {
   errors: {
     emptyEntry: '文章、写真、身長・体重のどれかを入力してください。',
     textTooLong: '{{maxLength}}文字以内で入力してください。',
-    dateInFuture: '今日までの日付を選んでください。',
-    dateBeforeBirth: '生年月日（{{date}}）以降の日付を選んでください。',
     dateOutOfRange: '{{from}}から{{to}}までの日付を選んでください。',
     weightMissing: '体重を入力してください。',
   },
@@ -58,8 +56,8 @@ export const diary = {
   },
   graph: {
     point: '{{date}}、{{value}}',
-    change: '{{date}}から{{change}}',
-    noValue: 'まだ記録がありません',
+    change: '前回より {{change}}',
+    noValue: '記録なし',
   },
   growth: {
     range: '0〜{{years}}歳',
@@ -84,8 +82,8 @@ export const diary = {
     listTitle: 'これまでの記録',
     beyondGraph: 'グラフは6歳までです。それ以降の記録は下の一覧にあります。',
     empty: {
-      title: '日記に身長や体重を記録しましょう',
-      message: '生まれたときや、最近の健診の数値から始めてみませんか。',
+      title: '身長や体重を記録しましょう',
+      message: '生まれたときや健診の数値を日記に入力すると、グラフになります。',
     },
   },
   pregnancy: {

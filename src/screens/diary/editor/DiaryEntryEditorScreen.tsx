@@ -3,19 +3,17 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
-import { DateField } from '../../../components/form/DateField';
 import { TextField } from '../../../components/form/TextField';
 import { Illustration } from '../../../components/Illustration';
 import { EditorScreen } from '../../../components/layout/EditorScreen';
 import { ListGroup, ListRow } from '../../../components/ListRow';
 import { SegmentedControl } from '../../../components/SegmentedControl';
-import { getAge, getAgeInMonths } from '../../../domain/age';
+import { getAgeInMonths } from '../../../domain/age';
 import { MAX_ENTRY_TEXT_LENGTH } from '../../../domain/diary';
 import { countCharacters } from '../../../domain/text';
 import { useEditor } from '../../../hooks/useEditor';
 import { usePhotoImport } from '../../../hooks/usePhotoImport';
 import { useStateSnapshot } from '../../../hooks/useStateSnapshot';
-import { useFormatters } from '../../../i18n/LocaleProvider';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectRecordById } from '../../../store/selectors/recordSelectors';
 import { selectToday } from '../../../store/slices/clockSlice';
@@ -23,6 +21,7 @@ import { saveDiaryEntry } from '../../../store/thunks/diaryThunks';
 import { deleteRecords } from '../../../store/thunks/recordThunks';
 import type { ScreenProps } from '../../../types/navigation';
 import { DIARY_ENTRY_TYPES, type DiaryEntry } from '../../../types/records';
+import { RecordDateField } from '../../shared/RecordDateField';
 import { ENTRY_TYPE_STYLES } from '../entryTypeStyles';
 import { useChildSnapshot } from '../useChildSnapshot';
 import { EntryPhotosField } from './EntryPhotosField';
@@ -36,7 +35,6 @@ export function DiaryEntryEditorScreen({
 }: ScreenProps<'DiaryEntryEditor'>): ReactElement {
   const { childId, entryId } = params;
   const { t } = useTranslation();
-  const { formatShortAge } = useFormatters();
   const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
   const photoImport = usePhotoImport();
@@ -46,7 +44,7 @@ export function DiaryEntryEditorScreen({
   const child = useChildSnapshot(childId);
 
   const editor = useEditor({
-    schema: useEntrySchema({ from: child.birthDate, to: today }, entry?.date),
+    schema: useEntrySchema(child, entry?.date),
     defaultValues: {
       type: entry?.type ?? 'note',
       date: entry?.date ?? params.date ?? today,
@@ -116,13 +114,11 @@ export function DiaryEntryEditorScreen({
           />
         </ListGroup>
       )}
-      <DateField
+      <RecordDateField
         control={control}
         name="date"
         label={t('diary.date')}
-        minimumDate={child.birthDate}
-        maximumDate={today}
-        suffix={formatShortAge(getAge(child.birthDate, date))}
+        child={child}
       />
       {typeField.value === 'milestone' && (
         <MilestoneSuggestions

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
 import { Field } from '../../../components/form/Field';
 import { Icon } from '../../../components/Icon';
 import { PhotoFailureBanner } from '../../../components/PhotoFailureBanner';
@@ -18,8 +17,8 @@ import {
   SPACING,
 } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/theme';
-import { PHOTO_SOURCE_BUTTONS } from '../../shared/photoSourceButtons';
 import { PhotoButton } from '../photos/PhotoButton';
+import { PHOTO_TILE_HEIGHT, PhotoSourceTiles } from './PhotoSourceTiles';
 import type { EntryControl } from './useEntrySchema';
 
 interface RemovePhotoButtonProps {
@@ -56,15 +55,9 @@ export function EntryPhotosField({
   photoImport: { importPhotos, isImporting, failure },
 }: EntryPhotosFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { field } = useController({ control, name: 'photoUris' });
   const fileNames = field.value;
   const remainingCount = MAX_ENTRY_PHOTO_COUNT - fileNames.length;
-  const outlinedTileStyle = [
-    styles.tile,
-    styles.outlined,
-    { backgroundColor: colors.surface, borderColor: colors.decorative },
-  ];
 
   async function addPhotos(source: PhotoSource): Promise<void> {
     const importedFileNames = await importPhotos(source, remainingCount);
@@ -98,31 +91,9 @@ export function EntryPhotosField({
             )}
           </View>
         ))}
-        {isImporting && (
-          <View style={styles.cell}>
-            <View style={outlinedTileStyle}>
-              <ActivityIndicator
-                aria-label={t('diary.photos.importing')}
-                color={colors.primary}
-              />
-            </View>
-          </View>
+        {remainingCount > 0 && (
+          <PhotoSourceTiles isImporting={isImporting} onSelect={addPhotos} />
         )}
-        {!isImporting &&
-          remainingCount > 0 &&
-          PHOTO_SOURCE_BUTTONS.map(({ source, icon }) => (
-            <View key={source} style={[styles.cell, styles.sourceCell]}>
-              <Touchable
-                onPress={() => addPhotos(source)}
-                style={outlinedTileStyle}
-              >
-                <Icon name={icon} size={24} color={colors.primary} />
-                <AppText variant="bodySmall" color="primary">
-                  {t(`common.photoSources.${source}`)}
-                </AppText>
-              </Touchable>
-            </View>
-          ))}
       </View>
       {failure && <PhotoFailureBanner failure={failure} />}
     </Field>
@@ -131,17 +102,8 @@ export function EntryPhotosField({
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
-  cell: { minWidth: '33.3%', padding: SPACING.xs },
-  sourceCell: { flexGrow: 1 },
-  tile: { minHeight: 84 },
-  outlined: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    padding: SPACING.sm,
-    borderWidth: 1,
-    borderStyle: 'dashed',
-    borderRadius: RADIUS.small,
-  },
+  cell: { flexGrow: 1, flexBasis: '24%', padding: SPACING.xs },
+  tile: { height: PHOTO_TILE_HEIGHT },
   removeTarget: {
     position: 'absolute',
     top: 0,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { TextField } from '../../../components/form/TextField';
 import { findPreviousMeasurement, MEASURES } from '../../../domain/growth';
@@ -14,6 +14,9 @@ import type { EntryControl } from './useEntrySchema';
 import { useMeasurementHint } from './useMeasurementHint';
 
 const FIELD_NAMES = { height: 'heightCm', weight: 'weightKg' } as const;
+
+/** Scales with the text size, so large text stacks the two fields. */
+const MIN_FIELD_WIDTH = 120;
 
 interface MeasurementFieldsProps {
   control: EntryControl;
@@ -28,6 +31,7 @@ function MeasurementField({
   measure,
 }: MeasurementFieldsProps & { measure: Measure }): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const date = useWatch({ control, name: 'date' });
   const measurements = useStateSnapshot(
     state => selectChildMeasurements(state, childId)[measure],
@@ -37,7 +41,7 @@ function MeasurementField({
     measure,
   );
   return (
-    <View style={styles.column}>
+    <View style={[styles.column, { flexBasis: MIN_FIELD_WIDTH * fontScale }]}>
       <TextField
         control={control}
         name={FIELD_NAMES[measure]}
@@ -61,6 +65,6 @@ export function MeasurementFields(props: MeasurementFieldsProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.md },
-  column: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  column: { flexGrow: 1, flexShrink: 1 },
 });

@@ -116,6 +116,7 @@ export function PregWeightEditorScreen({
         name="weightKg"
         label={t('diary.measures.weight')}
         hint={hint}
+        autoFocus={!savedWeight}
         inputMode="decimal"
         suffix={UNITS.weight}
       />

@@ -2,16 +2,19 @@ import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
-import type { DateRange } from '../../../domain/calendarDate';
 import { hasEntryContent, MAX_ENTRY_TEXT_LENGTH } from '../../../domain/diary';
 import { countCharacters } from '../../../domain/text';
-import { useFormatters } from '../../../i18n/LocaleProvider';
 import type { CalendarDate } from '../../../types/common';
-import { DIARY_ENTRY_TYPES, type DiaryEntry } from '../../../types/records';
+import {
+  DIARY_ENTRY_TYPES,
+  type Child,
+  type DiaryEntry,
+} from '../../../types/records';
 import {
   buildMeasurementSchema,
   buildTextSchema,
 } from '../../shared/fieldSchemas';
+import { useRecordDateSchema } from '../../shared/RecordDateField';
 
 type EntryFields = Omit<DiaryEntry, 'id' | 'childId' | 'updatedAt'>;
 
@@ -22,25 +25,12 @@ type EntryFormValues = Omit<EntryFields, 'heightCm' | 'weightKg'> & {
 
 export type EntryControl = Control<EntryFormValues, unknown, EntryFields>;
 
-/** `dateRange` applies only to a date that differs from `savedDate`. */
 export function useEntrySchema(
-  dateRange: DateRange,
+  child: Child,
   savedDate: CalendarDate | undefined,
 ): z.ZodType<EntryFields, EntryFormValues> {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
-
-  function getDateError(date: CalendarDate): string | undefined {
-    if (date === savedDate) {
-      return undefined;
-    }
-    if (date < dateRange.from) {
-      return t('diary.errors.dateBeforeBirth', {
-        date: formatDate(dateRange.from, 'full'),
-      });
-    }
-    return date > dateRange.to ? t('diary.errors.dateInFuture') : undefined;
-  }
+  const dateSchema = useRecordDateSchema(child, savedDate);
 
   function getTextError(text: string): string | undefined {
     return countCharacters(text) > MAX_ENTRY_TEXT_LENGTH
@@ -51,7 +41,7 @@ export function useEntrySchema(
   return z
     .object({
       type: z.enum(DIARY_ENTRY_TYPES),
-      date: buildTextSchema(getDateError),
+      date: dateSchema,
       text: buildTextSchema(getTextError),
       photoUris: z.array(z.string()),
       heightCm: buildMeasurementSchema(t, 'childHeightCm'),

@@ -5,7 +5,6 @@ import { useFormatters } from '../../../i18n/LocaleProvider';
 import type { Measure } from '../../../types/feed';
 import { formatMeasurement } from '../measurementText';
 
-/** "Last: 63.1 cm, 8 Jan". */
 export function useMeasurementHint(
   previousMeasurement: Measurement | undefined,
   measure: Measure,

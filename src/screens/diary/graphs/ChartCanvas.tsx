@@ -6,12 +6,12 @@ import { useTheme } from '../../../theme/theme';
 import { FONTS, TYPOGRAPHY } from '../../../theme/typography';
 import { CHART_HEIGHT, type ChartData, type ChartLayout } from './chartLayout';
 
-/** The opacity that all bands together reach where they overlap. */
-export const BAND_OPACITY = 0.33;
+export const OUTER_BAND_OPACITY = 0.2;
+const INNER_BAND_OPACITY = 0.1;
 
 interface LabelProps extends Point {
   text: string;
-  textAnchor: 'middle' | 'end';
+  textAnchor: 'start' | 'middle' | 'end';
 }
 
 function Label({ text, ...position }: LabelProps): ReactElement {
@@ -41,8 +41,9 @@ export function ChartCanvas({
   markers,
 }: ChartCanvasProps): ReactElement {
   const { colors } = useTheme();
-  const upperEnd = data.bands[0]?.upper.at(-1);
-  const lowerEnd = data.bands[0]?.lower.at(-1);
+  const labelIndex = data.bandLabels?.anchor === 'start' ? 0 : -1;
+  const upperEnd = data.bands[0]?.upper.at(labelIndex);
+  const lowerEnd = data.bands[0]?.lower.at(labelIndex);
 
   function formatPoints(line: Point[]): string {
     return line.map(({ x, y }) => `${scaleX(x)},${scaleY(y)}`).join(' ');
@@ -83,7 +84,7 @@ export function ChartCanvas({
           key={index}
           points={formatPoints([...upper, ...[...lower].reverse()])}
           fill={colors.decorative}
-          fillOpacity={BAND_OPACITY / data.bands.length}
+          fillOpacity={index === 0 ? OUTER_BAND_OPACITY : INNER_BAND_OPACITY}
         />
       ))}
       {data.bandLabels && upperEnd && lowerEnd && (
@@ -91,13 +92,13 @@ export function ChartCanvas({
           <Label
             x={scaleX(upperEnd.x)}
             y={scaleY(upperEnd.y) - 5}
-            textAnchor="end"
+            textAnchor={data.bandLabels.anchor}
             text={data.bandLabels.upper}
           />
           <Label
             x={scaleX(lowerEnd.x)}
-            y={scaleY(lowerEnd.y) + 19}
-            textAnchor="end"
+            y={scaleY(lowerEnd.y) + 17}
+            textAnchor={data.bandLabels.anchor}
             text={data.bandLabels.lower}
           />
         </>

@@ -114,6 +114,7 @@ export function GrowthGraphCard({
           points: points.filter(point => point.x <= range),
           bands,
           bandLabels: {
+            anchor: 'end',
             lower: t('diary.growth.lowerEdge'),
             upper: t('diary.growth.upperEdge'),
           },

@@ -43,7 +43,6 @@ function MeasureTile({
     }
     return t('diary.graph.change', {
       change: formatChange(latest.value - previous.value),
-      date: formatDate(previous.date, 'short'),
     });
   }
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { SPACING } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/theme';
-import { BAND_OPACITY } from './ChartCanvas';
+import { OUTER_BAND_OPACITY } from './ChartCanvas';
 
 interface LegendItemProps {
   symbol: 'band' | 'dashedLine';
@@ -35,7 +35,7 @@ export function LegendItem({ symbol, label }: LegendItemProps): ReactElement {
 const styles = StyleSheet.create({
   item: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   symbol: { flexDirection: 'row', gap: SPACING.xs, width: 16 },
-  band: { flex: 1, height: 12, borderRadius: 3, opacity: BAND_OPACITY },
+  band: { flex: 1, height: 12, borderRadius: 3, opacity: OUTER_BAND_OPACITY },
   dash: { flex: 1, height: 2 },
   label: { flex: 1 },
 });

@@ -10,8 +10,13 @@ import {
   getGraphWeek,
   type ProfileWithDueDate,
 } from '../../../domain/pregnancyWeight';
+import { UNITS } from '../measurementText';
 import { Chart } from './Chart';
 import { LegendItem } from './LegendItem';
+
+function formatGain(gainKg: number | undefined): string {
+  return gainKg === undefined ? '' : `+${gainKg} ${UNITS.weight}`;
+}
 
 interface PregnancyGraphCardProps {
   profile: ProfileWithDueDate;
@@ -52,6 +57,11 @@ export function PregnancyGraphCard({
           xAxis,
           points,
           bands: guidelineBand ? [guidelineBand] : [],
+          bandLabels: guideline && {
+            anchor: 'start',
+            lower: formatGain(guideline.minKg),
+            upper: formatGain(guideline.maxKg),
+          },
           referenceLine: buildGainLine(0),
           formatXTick: String,
         }}

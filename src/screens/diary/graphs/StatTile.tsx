@@ -5,7 +5,6 @@ import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
 import { RADIUS, SHADOWS, SPACING } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/theme';
-import { MAX_BAR_FONT_SCALE } from '../../../theme/typography';
 
 interface StatTileProps {
   label: string;
@@ -39,9 +38,7 @@ export function StatTile({
         {label}
       </AppText>
       <View style={styles.value}>
-        <AppText variant="title" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-          {value}
-        </AppText>
+        <AppText variant="title">{value}</AppText>
         <AppText variant="label">{unit}</AppText>
       </View>
       <AppText variant="caption" color="textSecondary">
@@ -74,9 +71,12 @@ export function StatTileRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 10 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  // Two columns, or one when large text needs the width.
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: '48%',
+    maxWidth: '100%',
     paddingVertical: 10,
     paddingHorizontal: SPACING.md,
     borderWidth: 2,

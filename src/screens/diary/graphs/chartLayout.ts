@@ -18,8 +18,8 @@ export interface ChartData<DataPoint extends Point = Point> {
   points: DataPoint[];
   /** From the widest to the narrowest; overlapping bands add up to a darker colour. */
   bands: Band[];
-  /** Names the edges of the widest band. */
-  bandLabels?: Record<keyof Band, string>;
+  /** Names the edges of the widest band, at its left or right end. */
+  bandLabels?: Record<keyof Band, string> & { anchor: 'start' | 'end' };
   /** Drawn dashed. */
   referenceLine: Point[];
   formatXTick: (x: number) => string;

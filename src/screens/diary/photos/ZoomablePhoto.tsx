@@ -56,6 +56,7 @@ export function ZoomablePhoto({
         <Animated.View style={[styles.photo, { transform }]}>
           <Image
             accessible
+            role="img"
             aria-label={accessibilityLabel}
             source={{ uri: getPhotoUri(fileSystem, fileName) }}
             resizeMode="contain"

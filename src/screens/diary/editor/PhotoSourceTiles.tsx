@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { Touchable } from '../../../components/Touchable';
+import type { PhotoSource } from '../../../ports/photos';
+import { RADIUS, SPACING } from '../../../theme/metrics';
+import { useTheme } from '../../../theme/theme';
+import { PHOTO_SOURCE_BUTTONS } from '../../shared/photoSourceButtons';
+
+export const PHOTO_TILE_HEIGHT = 84;
+
+interface PhotoSourceTilesProps {
+  isImporting: boolean;
+  onSelect: (source: PhotoSource) => void;
+}
+
+/** Fits beside one photo, and wraps to a row of its own after two. */
+export function PhotoSourceTiles({
+  isImporting,
+  onSelect,
+}: PhotoSourceTilesProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const tileStyle = [
+    styles.tile,
+    { backgroundColor: colors.surface, borderColor: colors.decorative },
+  ];
+  return (
+    <View style={styles.tiles}>
+      {isImporting ? (
+        <View style={tileStyle}>
+          <ActivityIndicator
+            aria-label={t('diary.photos.importing')}
+            color={colors.primary}
+          />
+        </View>
+      ) : (
+        PHOTO_SOURCE_BUTTONS.map(({ source, icon }) => (
+          <Touchable
+            key={source}
+            onPress={() => onSelect(source)}
+            style={tileStyle}
+          >
+            <Icon name={icon} size={24} color={colors.primary} />
+            <AppText variant="bodySmall" color="primary">
+              {t(`common.photoSources.${source}`)}
+            </AppText>
+          </Touchable>
+        ))
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: {
+    flexGrow: 1,
+    flexBasis: '57%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.sm,
+    padding: SPACING.xs,
+  },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: '44%',
+    minHeight: PHOTO_TILE_HEIGHT,
+    padding: SPACING.sm,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderRadius: RADIUS.small,
+  },
+});
