@@ -2,6 +2,7 @@ import { createRoot } from 'react-dom/client';
 
 import { App } from '../../src/App';
 import { createPreviewDependencies } from './createPreviewDependencies';
+import { emulateFontScale } from './emulateFontScale';
 import { parsePreviewParameters } from './previewParameters';
 
 const rootElement = document.getElementById('root');
@@ -10,9 +11,11 @@ if (!rootElement) {
 }
 
 try {
-  const dependencies = await createPreviewDependencies(
-    parsePreviewParameters(location.search),
-  );
+  const parameters = parsePreviewParameters(location.search);
+  if (parameters.fontScale) {
+    emulateFontScale(parameters.fontScale);
+  }
+  const dependencies = await createPreviewDependencies(parameters);
   createRoot(rootElement).render(<App dependencies={dependencies} />);
 } catch (error) {
   rootElement.textContent = String(error);

@@ -13,6 +13,7 @@ const previewParametersSchema = z.object({
     .pipe(z.array(z.enum(PERMISSION_NAMES)))
     .optional(),
   language: z.enum(LANGUAGES).optional(),
+  fontScale: z.coerce.number<string>().min(1).optional(),
   fail: z.enum(['recordReads', 'recordWrites', 'preferenceReads']).optional(),
   /** `none` is an Android build without a Maps key. */
   map: z.literal('none').optional(),

@@ -7,7 +7,6 @@ import { LANGUAGES } from '../../src/types/common';
 import { getChromiumLaunchOptions } from '../scripts/chromium';
 import { printLine, runScript } from '../scripts/script';
 import { startTestEnvironment } from '../scripts/testEnvironment';
-import { emulateFontScale } from './emulateFontScale';
 import {
   createSceneContext,
   openScene,
@@ -55,11 +54,14 @@ async function captureScene(
   const page = await context.newPage();
   const errors: unknown[] = [];
   page.on('pageerror', error => errors.push(error));
-  if (fontScale > 1) {
-    await emulateFontScale(page, fontScale);
-  }
 
-  await openScene(page, scene, language).catch(error => errors.push(error));
+  const query =
+    fontScale > 1
+      ? { ...scene.query, fontScale: String(fontScale) }
+      : scene.query;
+  await openScene(page, { ...scene, query }, language).catch(error =>
+    errors.push(error),
+  );
   const path = `${outputDirectory}/${scene.name}.png`;
   await page.screenshot({ path });
   await page.close();
