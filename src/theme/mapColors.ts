@@ -3,7 +3,7 @@ import type { MapLayer } from '../types/map';
 import { DARK_TONES, LIGHT_TONES, type ToneColors } from './colors';
 import { useTheme } from './theme';
 
-const LAYER_COLORS: Record<ColorScheme, Record<MapLayer, ToneColors>> = {
+export const LAYER_COLORS: Record<ColorScheme, Record<MapLayer, ToneColors>> = {
   light: {
     nursing: LIGHT_TONES.primary,
     diaper: LIGHT_TONES.info,
