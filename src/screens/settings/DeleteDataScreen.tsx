@@ -51,7 +51,7 @@ export function DeleteDataScreen({
 
   return (
     <StackScreen
-      title={t('settings.deleteAll.title')}
+      title={t('settings.deleteAll.screenTitle')}
       footer={
         <Button
           variant="destructive"

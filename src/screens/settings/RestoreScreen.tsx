@@ -40,7 +40,7 @@ export function RestoreScreen({
   if (!state.preview) {
     return (
       <StackScreen
-        title={t('backup.restore.title')}
+        title={t('backup.restore.screenTitle')}
         footer={
           <Button
             icon="folder-zip-outline"
@@ -85,7 +85,7 @@ export function RestoreScreen({
 
   return (
     <StackScreen
-      title={t('backup.restore.title')}
+      title={t('backup.restore.screenTitle')}
       footer={
         <>
           {state.status === 'restoreFailed' && (

@@ -48,6 +48,7 @@ export const backup = {
   },
   restore: {
     title: 'Restore from a backup',
+    screenTitle: 'Restore',
     chooseFile: 'Choose a file',
     opening: 'Checking the file…',
     action: 'Restore',

@@ -8,6 +8,7 @@ export const settings = {
     'Your records are only on this phone. Export a backup before you change phones or remove the app.',
   deleteAll: {
     title: 'Delete all data',
+    screenTitle: 'Delete all data',
     warning:
       'This erases everything that Enaga keeps on this phone and stops all reminders. The city has no copy.',
     exportFirst: 'Export a backup first',

@@ -1,6 +1,6 @@
 export const about = {
   title: 'エナガについて',
-  summary: 'プライバシー・出典・ライセンス',
+  summary: 'プライバシーや出典など',
   appName: 'エナガ',
   nameOrigin: '仲間どうしでヒナを育てる小鳥、エナガから名前をもらいました。',
   version: 'バージョン',

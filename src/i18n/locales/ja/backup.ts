@@ -46,6 +46,7 @@ export const backup = {
   },
   restore: {
     title: 'バックアップから復元',
+    screenTitle: '記録の復元',
     chooseFile: 'ファイルを選ぶ',
     opening: 'ファイルを確認中…',
     action: '復元する',
@@ -55,7 +56,7 @@ export const backup = {
     skipped: '追加しないもの',
     conflicts_other:
       '追加できない記録が{{count}}件あります。理由は下でご確認ください。',
-    unchanged: 'この端末のデータは変わっていません。',
+    unchanged: '端末のデータはそのままです。',
     failed:
       '途中で止まりましたが、記録は失われていません。空き容量を増やして、もう一度お試しください。',
     idle: {

@@ -1,13 +1,14 @@
 export const settings = {
   title: '設定',
-  language: '言語 / Language',
+  language: '表示言語',
   followPhone: '端末と同じ',
   notifications: 'お知らせと通知',
   backup: 'バックアップ',
   backupHint:
-    '記録はこの端末だけに保存されています。機種変更やアプリの削除の前に、バックアップを作成してください。',
+    '記録があるのはこの端末だけです。機種変更やアプリの削除の前に、バックアップしましょう。',
   deleteAll: {
     title: 'すべてのデータを削除',
+    screenTitle: 'データの削除',
     warning:
       'この端末にあるエナガのデータをすべて消去し、リマインダーも止めます。市に記録の控えはありません。',
     exportFirst: '先にバックアップする',
