@@ -15,32 +15,11 @@ import { buildScenarioRecords } from '../../sampleContent/families/buildScenario
 import { buildSampleProfiles } from '../../sampleContent/families/sampleProfiles';
 import type { Scene, SceneContext } from '../scene';
 import { fillField, openNewChildDiary } from './diarySceneSteps';
+import { buildScene, pressButton, scrollBy, type Step } from './sceneSteps';
 
-type Step = (context: SceneContext) => Promise<unknown>;
 type ZipFiles = Record<string, string>;
 
 const FAMILY = { scenario: 'family' } as const;
-
-function buildScene(name: string, query: Scene['query'], steps: Step[]): Scene {
-  return {
-    name: `settings-${name}`,
-    query,
-    async prepareScreen(context) {
-      for (const runStep of steps) {
-        await runStep(context);
-      }
-    },
-  };
-}
-
-function pressButton(getName: (t: SceneContext['t']) => string): Step {
-  // The screens below stay mounted, so the last match is the visible one.
-  return ({ page, t }) =>
-    page
-      .getByRole('button', { name: getName(t) })
-      .last()
-      .click();
-}
 
 function buildBackupFiles(records: TaggedRecord[], today: string): ZipFiles {
   const photoFileNames = records.flatMap(getPhotoFileNames);
@@ -103,10 +82,6 @@ function chooseZip(
   };
 }
 
-function scrollBy(distance: number): Step {
-  return ({ scrollContent }) => scrollContent(distance);
-}
-
 const blockDownloads: Step = ({ page }) =>
   page.evaluate('void (HTMLAnchorElement.prototype.click = undefined)');
 
@@ -133,83 +108,98 @@ const chooseFamilyBackup = chooseZip(buildFamilyBackup);
 const DELETION_STEPS = [openSettings, pressDeleteAll, pressDeleteAll];
 
 export const SETTINGS_SCENES: Scene[] = [
-  buildScene('family', FAMILY, [openSettings]),
-  buildScene('no-profile', {}, [
+  buildScene('settings-family', FAMILY, [openSettings]),
+  buildScene('settings-no-profile', {}, [
     pressButton(t => t('launch.skip')),
     openSettings,
   ]),
-  buildScene('language', FAMILY, [
+  buildScene('settings-language', FAMILY, [
     openSettings,
     pressButton(t => t('settings.language')),
   ]),
-  buildScene('about', FAMILY, [openSettings, openAbout]),
-  buildScene('about-privacy', FAMILY, [openSettings, openAbout, scrollBy(700)]),
-  buildScene('about-credits', FAMILY, [
+  buildScene('settings-about', FAMILY, [openSettings, openAbout]),
+  buildScene('settings-about-privacy', FAMILY, [
+    openSettings,
+    openAbout,
+    scrollBy(700),
+  ]),
+  buildScene('settings-about-credits', FAMILY, [
     openSettings,
     openAbout,
     scrollBy(9000),
   ]),
-  buildScene('licenses', FAMILY, [openSettings, openAbout, openLicenses]),
-  buildScene('license-text', FAMILY, [
+  buildScene('settings-licenses', FAMILY, [
+    openSettings,
+    openAbout,
+    openLicenses,
+  ]),
+  buildScene('settings-license-text', FAMILY, [
     openSettings,
     openAbout,
     openLicenses,
     pressButton(() => 'Fluent Emoji'),
   ]),
-  buildScene('backup-note', {}, [addFirstEntry]),
-  buildScene('export', FAMILY, [openSettings, openExport]),
-  buildScene('export-empty', {}, [
+  buildScene('settings-backup-note', {}, [addFirstEntry]),
+  buildScene('settings-export', FAMILY, [openSettings, openExport]),
+  buildScene('settings-export-empty', {}, [
     pressButton(t => t('launch.skip')),
     openSettings,
     openExport,
   ]),
-  buildScene('export-done', FAMILY, [openSettings, openExport, pressExport]),
-  buildScene('export-failed', FAMILY, [
+  buildScene('settings-export-done', FAMILY, [
+    openSettings,
+    openExport,
+    pressExport,
+  ]),
+  buildScene('settings-export-failed', FAMILY, [
     openSettings,
     openExport,
     blockDownloads,
     pressExport,
   ]),
-  buildScene('restore', {}, [openRestore]),
-  buildScene('restore-preview', {}, [openRestore, chooseFamilyBackup]),
-  buildScene('restore-done', {}, [
+  buildScene('settings-restore', {}, [openRestore]),
+  buildScene('settings-restore-preview', {}, [openRestore, chooseFamilyBackup]),
+  buildScene('settings-restore-done', {}, [
     openRestore,
     chooseFamilyBackup,
     pressRestore,
   ]),
-  buildScene('restore-failed', { fail: 'recordWrites' }, [
+  buildScene('settings-restore-failed', { fail: 'recordWrites' }, [
     openRestore,
     chooseFamilyBackup,
     pressRestore,
   ]),
-  buildScene('restore-nothing-new', FAMILY, [
+  buildScene('settings-restore-nothing-new', FAMILY, [
     openSettings,
     openRestore,
     chooseFamilyBackup,
   ]),
-  buildScene('restore-conflicts', FAMILY, [
+  buildScene('settings-restore-conflicts', FAMILY, [
     openSettings,
     openRestore,
     chooseZip(buildConflictingBackup),
   ]),
-  buildScene('restore-damaged', {}, [
+  buildScene('settings-restore-damaged', {}, [
     openRestore,
     chooseZip(buildFamilyBackup, 100),
   ]),
-  buildScene('restore-foreign', {}, [
+  buildScene('settings-restore-foreign', {}, [
     openRestore,
     chooseZip(() => ({ 'notes.txt': '' })),
   ]),
-  buildScene('restore-newer', {}, [
+  buildScene('settings-restore-newer', {}, [
     openRestore,
     chooseZip(() => ({
       [MANIFEST_PATH]: '{"format":"enaga-backup","formatVersion":99}',
     })),
   ]),
-  buildScene('delete', FAMILY, [openSettings, pressDeleteAll]),
-  buildScene('delete-confirmation', FAMILY, DELETION_STEPS),
-  buildScene('delete-done', FAMILY, [...DELETION_STEPS, confirmDeletion]),
-  buildScene('delete-failed', { ...FAMILY, fail: 'recordWrites' }, [
+  buildScene('settings-delete', FAMILY, [openSettings, pressDeleteAll]),
+  buildScene('settings-delete-confirmation', FAMILY, DELETION_STEPS),
+  buildScene('settings-delete-done', FAMILY, [
+    ...DELETION_STEPS,
+    confirmDeletion,
+  ]),
+  buildScene('settings-delete-failed', { ...FAMILY, fail: 'recordWrites' }, [
     ...DELETION_STEPS,
     confirmDeletion,
   ]),
