@@ -9,7 +9,8 @@ import type { ReleaseBundle } from './releaseBundle';
 interface LicenseNotice {
   name: string;
   license: string;
-  text: string;
+  /** Hermes stores equal strings once, and most licences share their paragraphs. */
+  paragraphs: string[];
 }
 
 interface PackageManifest {
@@ -34,13 +35,12 @@ const PACKAGE_DIRECTORY_PATTERN = /^.*node_modules\/(@[^/]+\/)?[^/]+/;
 const LICENSE_FILE_PATTERN = /^(licen[cs]e|notice)/i;
 
 /** Joins hard-wrapped lines, which would wrap a second time on a phone. */
-function readLicenseText(directory: string, fileName: string): string {
+function readParagraphs(directory: string, fileName: string): string[] {
   return readFileSync(path.join(directory, fileName), 'utf8')
     .replace(/^[-=]{4,}\s*$/gm, '')
     .trim()
     .split(/\n\s*\n/)
-    .map(paragraph => paragraph.trim().replace(/\s+/g, ' '))
-    .join('\n\n');
+    .map(paragraph => paragraph.trim().replace(/\s+/g, ' '));
 }
 
 function readPackageNotice(packageDirectory: string): LicenseNotice {
@@ -53,16 +53,18 @@ function readPackageNotice(packageDirectory: string): LicenseNotice {
   if (!license) {
     throw new Error(`${packageDirectory}/package.json declares no license`);
   }
-  const fileText = readdirSync(directory)
+  const paragraphs = readdirSync(directory)
     .filter(fileName => LICENSE_FILE_PATTERN.test(fileName))
-    .map(fileName => readLicenseText(directory, fileName))
-    .join('\n\n');
+    .flatMap(fileName => readParagraphs(directory, fileName));
   // Some packages keep the text only in their repository.
-  const source = typeof repository === 'object' ? repository.url : repository;
-  const text =
-    fileText ||
-    `Licensed under ${license}. ${source?.replace('git+', '') ?? ''}`.trim();
-  return { name, license, text };
+  if (paragraphs.length === 0) {
+    const source = typeof repository === 'object' ? repository.url : repository;
+    paragraphs.push(
+      `Licensed under ${license}.`,
+      source?.replace('git+', '') ?? name,
+    );
+  }
+  return { name, license, paragraphs };
 }
 
 /** Covers the assets, each bundled package, and each dependency, whose native code ships. */
@@ -78,7 +80,7 @@ export function buildNoticesJson(bundles: readonly ReleaseBundle[]): string {
     ...ASSET_LICENSES.map(([name, license, fileName]) => ({
       name,
       license,
-      text: readLicenseText(LICENSE_DIRECTORY, fileName),
+      paragraphs: readParagraphs(LICENSE_DIRECTORY, fileName),
     })),
     ...[...packageDirectories].sort().map(readPackageNotice),
   ];

@@ -16,12 +16,17 @@ export function LicensesScreen({
       <CardList
         data={notices}
         keyExtractor={({ name }) => name}
-        renderItem={({ item: { name, license, text } }) => (
+        renderItem={({ item: { name, license, paragraphs } }) => (
           <ListGroup>
             <ListRow
               title={name}
               subtitle={license}
-              onPress={() => navigation.navigate('LicenseText', { name, text })}
+              onPress={() =>
+                navigation.navigate('LicenseText', {
+                  name,
+                  text: paragraphs.join('\n\n'),
+                })
+              }
             />
           </ListGroup>
         )}
