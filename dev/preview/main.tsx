@@ -1,9 +1,13 @@
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 
 import { App } from '../../src/App';
 import { createPreviewDependencies } from './createPreviewDependencies';
 import { emulateFontScale } from './emulateFontScale';
 import { parsePreviewParameters } from './previewParameters';
+
+// As on a phone, an inactive tab is detached rather than only covered.
+enableScreens();
 
 const rootElement = document.getElementById('root');
 if (!rootElement) {

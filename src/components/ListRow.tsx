@@ -4,7 +4,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Tone } from '../theme/colors';
 import { RADIUS, SPACING } from '../theme/metrics';
@@ -13,6 +13,12 @@ import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+
+/** Above this, a word no longer fits between the icon and a control at 320 pt. */
+const MAX_FONT_SCALE_WITH_ICON = 1.5;
+
+/** At the default text size. A value or badge that leaves the title less wraps below it. */
+const MIN_TITLE_WIDTH = 116;
 
 interface ListRowProps {
   title: ReactNode;
@@ -39,10 +45,11 @@ export function ListRow({
   onPress,
 }: ListRowProps): ReactElement {
   const { colors, tones } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const content = (
     <>
       {leading}
-      {icon && (
+      {icon && fontScale <= MAX_FONT_SCALE_WITH_ICON && (
         <View
           style={[
             styles.iconTile,
@@ -53,7 +60,9 @@ export function ListRow({
         </View>
       )}
       <View style={styles.body}>
-        <View style={styles.texts}>
+        <View
+          style={[styles.texts, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
+        >
           <AppText variant="bodyBold">{title}</AppText>
           {subtitle ? (
             <AppText variant="caption" color="textSecondary">
@@ -119,7 +128,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS.small,
   },
-  // With large text, the value or badge wraps below the title.
   body: {
     flex: 1,
     flexDirection: 'row',
@@ -128,7 +136,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     rowGap: SPACING.xs,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+  texts: { flexGrow: 1, flexShrink: 1 },
   group: { gap: 0, paddingVertical: 2, paddingHorizontal: 14 },
   divided: { borderTopWidth: 1 },
 });

@@ -1,19 +1,10 @@
 import type { ReactElement } from 'react';
-import {
-  Pressable,
-  StyleSheet,
-  Switch,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
 
 import { SWITCH_COLORS } from '../theme/colors';
 import { SPACING } from '../theme/metrics';
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
-
-/** Above this, a word no longer fits between the icon and the switch at 320 pt. */
-const MAX_FONT_SCALE_WITH_ICON = 1.5;
 
 interface SwitchRowProps {
   title: string;
@@ -25,13 +16,11 @@ interface SwitchRowProps {
 }
 
 export function SwitchRow({
-  icon,
   isOn,
   isDisabled = false,
   onChange,
   ...rowProps
 }: SwitchRowProps): ReactElement {
-  const hasIcon = useWindowDimensions().fontScale <= MAX_FONT_SCALE_WITH_ICON;
   return (
     <View style={[styles.container, isDisabled && styles.disabled]}>
       {/* Widens the touch target; screen readers use the switch itself. */}
@@ -42,7 +31,7 @@ export function SwitchRow({
         onPress={() => onChange(!isOn)}
         style={styles.row}
       >
-        <ListRow icon={hasIcon ? icon : undefined} {...rowProps} />
+        <ListRow {...rowProps} />
       </Pressable>
       <Switch
         aria-label={rowProps.title}

@@ -5,6 +5,9 @@ import { SCREEN_MARGIN, SPACING } from '../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { AppText } from '../AppText';
 
+/** Below this width, in units of scaled text, the longest greeting needs the smaller type. */
+const MIN_WIDTH_FOR_TITLE = 360;
+
 interface TabHeaderProps {
   title: string;
   /** A line above the title. */
@@ -18,6 +21,8 @@ export function TabHeader({
   overline,
   children,
 }: TabHeaderProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_TITLE;
   return (
     <View role="banner" style={styles.header}>
       <View style={styles.titles}>
@@ -32,7 +37,7 @@ export function TabHeader({
         ) : null}
         <AppText
           role="heading"
-          variant="title"
+          variant={overline && isNarrow ? 'heading' : 'title'}
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         >
           {title}

@@ -1,7 +1,6 @@
 export const launch = {
   title: 'まちのみんなと、\nいっしょに子育て',
-  intro:
-    '支援制度も、おでかけ先も、成長日記も。\n家族の記録はこの端末だけに保存されます。',
+  intro: '支援制度も、おでかけも、日記も。\n記録はこの端末だけに保存します。',
   skip: 'スキップ',
   yourWard: 'お住まいの区',
   recordsUnreadable: {
