@@ -57,15 +57,27 @@ export function Cover({ art, height, children }: CoverProps): ReactElement {
   );
 }
 
+interface CoverThumbnailProps {
+  art: CoverArt;
+  isMuted?: boolean;
+}
+
 /** The small square form of a cover, for list rows. */
-export function CoverThumbnail({ art }: { art: CoverArt }): ReactElement {
-  const { pastels } = useTheme();
+export function CoverThumbnail({
+  art,
+  isMuted = false,
+}: CoverThumbnailProps): ReactElement {
+  const { pastels, tones } = useTheme();
   return (
     <Gradient
-      colors={art.gradient.map(pastel => pastels[pastel])}
+      colors={art.gradient.map(pastel =>
+        isMuted ? tones.neutral.background : pastels[pastel],
+      )}
       style={styles.thumbnail}
     >
-      <Illustration name={art.illustrations[0]} size={32} />
+      <View style={isMuted && styles.muted}>
+        <Illustration name={art.illustrations[0]} size={32} />
+      </View>
     </Gradient>
   );
 }
@@ -77,6 +89,8 @@ const styles = StyleSheet.create({
   artwork: { flexDirection: 'row', alignItems: 'center' },
   leftAccent: { alignSelf: 'flex-end', transform: [{ rotate: '-10deg' }] },
   rightAccent: { transform: [{ rotate: '10deg' }, { scale: 0.8 }] },
+  // iOS has no grayscale filter, so there only the opacity applies.
+  muted: { opacity: 0.5, filter: 'grayscale(1)' },
   thumbnail: {
     width: 52,
     height: 52,

@@ -20,6 +20,7 @@ import type {
 } from '../types/common';
 
 const DATE_LOCALES = { en: enGB, ja };
+const NO_BREAK_SPACE = '\u00A0';
 
 /** Each style has a pattern for the current year and one for any other year. */
 const DATE_PATTERNS = {
@@ -156,8 +157,8 @@ export function createFormatters(
     formatDistance(meters) {
       const roundedMeters = Math.round(meters / 10) * 10;
       return roundedMeters < 1000
-        ? `${roundedMeters} m`
-        : `${(roundedMeters / 1000).toFixed(1)} km`;
+        ? `${roundedMeters}${NO_BREAK_SPACE}m`
+        : `${(roundedMeters / 1000).toFixed(1)}${NO_BREAK_SPACE}km`;
     },
     joinParts: parts =>
       parts.filter(part => part).join(t('common.partSeparator')),

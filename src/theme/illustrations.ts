@@ -16,6 +16,7 @@ import fox from '../../assets/illustrations/fox.png';
 import hamster from '../../assets/illustrations/hamster.png';
 import handshake from '../../assets/illustrations/handshake.png';
 import hatchingChick from '../../assets/illustrations/hatching-chick.png';
+import heartHands from '../../assets/illustrations/heart-hands.png';
 import houseWithGarden from '../../assets/illustrations/house-with-garden.png';
 import koala from '../../assets/illustrations/koala.png';
 import lion from '../../assets/illustrations/lion.png';
@@ -36,7 +37,6 @@ import spiralCalendar from '../../assets/illustrations/spiral-calendar.png';
 import stethoscope from '../../assets/illustrations/stethoscope.png';
 import straightRuler from '../../assets/illustrations/straight-ruler.png';
 import syringe from '../../assets/illustrations/syringe.png';
-import teacupWithoutHandle from '../../assets/illustrations/teacup-without-handle.png';
 import teddyBear from '../../assets/illustrations/teddy-bear.png';
 import tulip from '../../assets/illustrations/tulip.png';
 import worldMap from '../../assets/illustrations/world-map.png';
@@ -60,6 +60,7 @@ export const ILLUSTRATIONS = {
   hamster,
   handshake,
   hatchingChick,
+  heartHands,
   houseWithGarden,
   koala,
   lion,
@@ -80,7 +81,6 @@ export const ILLUSTRATIONS = {
   stethoscope,
   straightRuler,
   syringe,
-  teacupWithoutHandle,
   teddyBear,
   tulip,
   worldMap,

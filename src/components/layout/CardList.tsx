@@ -4,7 +4,7 @@ import {
   type FlashListRef,
 } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { SCREEN_MARGIN, SPACING } from '../../theme/metrics';
 import type { FeedStatus } from '../../types/feedStatus';
@@ -37,6 +37,7 @@ export function CardList<Item>({
     <FlashList
       ref={listRef}
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={useRefreshControl(feedStatus)}
       ItemSeparatorComponent={Separator}

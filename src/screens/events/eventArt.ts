@@ -20,7 +20,7 @@ export const EVENT_ART: Record<EventType, CoverArt> = {
   },
   consultation: {
     gradient: ['lilac', 'sky'],
-    illustrations: ['teacupWithoutHandle', 'tulip', 'speechBalloon'],
+    illustrations: ['heartHands', 'tulip', 'speechBalloon'],
   },
   festival: {
     gradient: ['peach', 'pink'],

@@ -61,7 +61,10 @@ export const SalonCard = memo(function SalonCard({
       style={[styles.card, style]}
     >
       <View style={styles.header}>
-        <CoverThumbnail art={getSalonArt(salon)} />
+        <CoverThumbnail
+          art={getSalonArt(salon)}
+          isMuted={session?.status === 'cancelled'}
+        />
         <View style={styles.titles}>
           <AppText variant="bodyBold">
             <Highlight text={name} />

@@ -16,7 +16,7 @@ const PURPOSE_ART: Record<Purpose, CoverArt> = {
   },
   consultation: {
     gradient: ['lilac', 'sky'],
-    illustrations: ['teacupWithoutHandle', 'tulip', 'speechBalloon'],
+    illustrations: ['heartHands', 'tulip', 'speechBalloon'],
   },
   pregnancy: {
     gradient: ['pink', 'lilac'],
