@@ -5,8 +5,9 @@ import {
   useState,
   type ReactElement,
 } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
+import { AppText } from '../../../src/components/AppText';
 import { getBoundingRegion } from '../../../src/domain/mapRegion';
 import type {
   EdgePadding,
@@ -141,6 +142,24 @@ export function BrowserMapView({
           {markers.map(marker => renderMarker(marker, camera))}
         </div>
       </div>
+      <AppText
+        variant="badge"
+        color="textSecondary"
+        maxFontSizeMultiplier={1}
+        style={styles.attribution}
+      >
+        Sample map
+      </AppText>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // Where a map provider draws its logo, so that a screenshot shows any overlap.
+  attribution: {
+    position: 'absolute',
+    left: 10,
+    bottom: 10,
+    pointerEvents: 'none',
+  },
+});

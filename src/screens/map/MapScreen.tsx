@@ -20,7 +20,7 @@ import {
   closeMapCard,
   startNursingRoomRoute,
 } from '../../store/thunks/mapThunks';
-import { RADIUS } from '../../theme/metrics';
+import { RADIUS, SPACING } from '../../theme/metrics';
 import type { TabScreenProps } from '../../types/navigation';
 import { MapButtons, ShowMapButton } from './MapButtons';
 import { MapControls } from './MapControls';
@@ -108,7 +108,7 @@ export function MapScreen(props: TabScreenProps<'Map'>): ReactElement {
       </View>
       <View
         onLayout={event => setCardHeight(event.nativeEvent.layout.height)}
-        style={styles.cardSlot}
+        style={[styles.cardSlot, isMapShown && styles.aboveAttribution]}
       >
         {isCardShown && (
           <SelectionCard
@@ -125,5 +125,7 @@ const styles = StyleSheet.create({
   // The card scrolls rather than leave less of the map than `minHeight`.
   body: { flex: 1, minHeight: 160, pointerEvents: 'box-none' },
   behindCard: { marginBottom: -RADIUS.sheet },
-  cardSlot: { flexShrink: 1 },
+  cardSlot: { flexShrink: 1, pointerEvents: 'box-none' },
+  // The map provider's terms forbid covering its logo and legal link at the bottom edge.
+  aboveAttribution: { paddingBottom: SPACING.xl },
 });
