@@ -1,3 +1,6 @@
+/** The same throughout Japan, so it does not depend on the feed. */
+export const AMBULANCE_PHONE = '119';
+
 /** A number with its separators, up to any extension or remark after it. */
 const PHONE_NUMBER_PATTERN = /[#+]?\(?\d(?:[-‐‑–—―−ー ]?\d|\(\d+\)|\)[- ]?)*/;
 
