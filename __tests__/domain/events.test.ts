@@ -7,7 +7,6 @@ import {
   filterEvents,
   filterEventsByDates,
   getEventPeriod,
-  isEventOnDate,
   mergeEventDates,
   partitionEvents,
   type EventFilters,
@@ -110,7 +109,9 @@ test('an event matches a range exactly when it is on one of its days', () => {
         });
         const range = { from: CITY_TODAY, to: addDays(CITY_TODAY, dayCount) };
         const expectedEvents = events.filter(event =>
-          listDates(range).some(date => isEventOnDate(event, date)),
+          listDates(range).some(
+            date => event.firstDate <= date && date <= event.lastDate,
+          ),
         );
         expect(filterEventsByDates(events, range)).toEqual(expectedEvents);
       },

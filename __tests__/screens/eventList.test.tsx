@@ -51,6 +51,19 @@ describe('list', () => {
     expect(getTitles()).toEqual([workshop.title, festival.title]);
   });
 
+  test('a keyword that matches only outside the dates leads to those events', async () => {
+    await openEvents();
+    await enterText('Search events', 'concert');
+    await pressButton('Show all dates');
+    expect(getTitles()).toEqual([concert.title]);
+  });
+
+  test('the end of the list leads to the events on other dates', async () => {
+    await openEvents([workshop, concert]);
+    await pressButton('Show 1 more on other dates');
+    expect(getTitles()).toEqual([workshop.title, concert.title]);
+  });
+
   test('a custom range survives a relaunch', async () => {
     const phone = await openEvents();
     await pickRange('Thursday, 21 January', 'Monday, 25 January');
@@ -122,6 +135,13 @@ describe('calendar', () => {
     await openEvents();
     await pressButton('Calendar');
     expect(screen.getByText(/^Nothing on this day/)).toBeOnTheScreen();
+  });
+
+  test('a day without events leads to the month of the next event', async () => {
+    await openEvents([concert]);
+    await pressButton('Calendar');
+    await pressButton('Next: Friday, 12 February');
+    expect(screen.getByLabelText(/^Friday, 12 February/)).toBeChecked();
   });
 
   test('a day that has passed in the city cannot be chosen', async () => {

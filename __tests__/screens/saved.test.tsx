@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { getVisibleTexts } from '../support/cityActions';
 import {
   buildEvent,
   buildFacility,
@@ -43,6 +44,21 @@ test.each([
   await relaunchApp(phone);
   await openSaved();
   expect(screen.getByText(title)).toBeOnTheScreen();
+});
+
+test('events are sorted by start', async () => {
+  const events = [
+    buildEvent({ title: 'Concert: late', start: '2027-01-14T10:30:00+09:00' }),
+    buildEvent({ title: 'Concert: early', start: '2027-01-14T09:00:00+09:00' }),
+  ];
+  await renderApp({ feed: { events } });
+  await pressButton('Save Concert: late');
+  await pressButton('Save Concert: early');
+  await openSaved();
+  expect(getVisibleTexts(/^Concert/)).toEqual([
+    'Concert: early',
+    'Concert: late',
+  ]);
 });
 
 test('the heart removes a saved item', async () => {

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { LIGHT_TONES } from '../../src/theme/colors';
+import type { Feed } from '../../src/types/feed';
+import { getVisibleTexts } from '../support/cityActions';
 import {
   buildEvent,
   buildFacility,
@@ -10,7 +12,7 @@ import {
 import { renderApp } from '../support/renderApp';
 import { enterText, pressButton } from '../support/userActions';
 
-async function searchFeed(feed, keyword: string) {
+async function searchFeed(feed: Partial<Feed>, keyword: string) {
   await renderApp({ feed });
   await pressButton('Search the city');
   await enterText('Search the city', keyword);
@@ -54,6 +56,27 @@ test('"See all" lists a whole group', async () => {
   expect(await screen.findAllByText(/^BCG subsidy/)).toHaveLength(3);
   await pressButton('See all: Support (4)');
   expect(screen.getAllByText(/^BCG subsidy/)).toHaveLength(4);
+});
+
+test('events are sorted by start', async () => {
+  const events = [
+    buildEvent({ title: 'Concert: late', start: '2027-01-14T10:30:00+09:00' }),
+    buildEvent({ title: 'Concert: early', start: '2027-01-14T09:00:00+09:00' }),
+  ];
+  await searchFeed({ events }, 'keepsake');
+  expect(getVisibleTexts(/^Concert/)).toEqual([
+    'Concert: early',
+    'Concert: late',
+  ]);
+});
+
+test('a cached event that ended before today is not found', async () => {
+  const event = buildEvent({
+    start: '2027-01-11T10:00:00+09:00',
+    end: '2027-01-11T11:00:00+09:00',
+  });
+  await searchFeed({ events: [event] }, event.title);
+  expect(await screen.findByText('No matches')).toBeOnTheScreen();
 });
 
 test('a result opens its detail', async () => {

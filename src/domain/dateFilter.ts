@@ -8,6 +8,7 @@ export const DATE_PRESETS = [
   'thisWeek',
   'nextWeek',
   'next30Days',
+  'allDates',
 ] as const;
 
 export type DatePreset = (typeof DATE_PRESETS)[number];
@@ -16,6 +17,8 @@ export type DatePreset = (typeof DATE_PRESETS)[number];
 export type DateFilter = DatePreset | DateRange;
 
 export const DEFAULT_DATE_PRESET: DatePreset = 'next30Days';
+
+const MAX_DATE: CalendarDate = '9999-12-31';
 
 function clampRangeStart(range: DateRange, today: CalendarDate): DateRange {
   return range.from < today ? { from: today, to: range.to } : range;
@@ -52,6 +55,8 @@ export function resolveDateRange(
       return { from: addDays(sunday, 1), to: addDays(sunday, 7) };
     case 'next30Days':
       return { from: today, to: addDays(today, 30) };
+    case 'allDates':
+      return { from: today, to: MAX_DATE };
     default:
       return filter;
   }

@@ -98,10 +98,6 @@ export function filterEvents(
   );
 }
 
-export function isEventOnDate(event: DatedEvent, date: CalendarDate): boolean {
-  return event.firstDate <= date && date <= event.lastDate;
-}
-
 /** Keeps the events that overlap `range`. */
 export function filterEventsByDates(
   events: readonly DatedEvent[],
@@ -124,6 +120,14 @@ export function mergeEventDates(events: readonly DatedEvent[]): DateRange[] {
     }
   }
   return ranges;
+}
+
+/** Returns the first date after `date` on which an event begins. `events` must be sorted by start. */
+export function findNextEventDate(
+  events: readonly DatedEvent[],
+  date: CalendarDate,
+): CalendarDate | undefined {
+  return events.find(event => event.firstDate > date)?.firstDate;
 }
 
 /** `ongoing` events began before `today`. Both groups keep the order of `events`. */

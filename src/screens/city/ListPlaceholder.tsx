@@ -1,20 +1,18 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import {
-  EmptyState,
-  NoMatchState,
-  type EmptyStateProps,
-} from '../../components/EmptyState';
+import { EmptyState, NoMatchState } from '../../components/EmptyState';
 import { FeedPlaceholder } from '../../components/FeedPlaceholder';
 import type { SkeletonShape } from '../../components/Skeleton';
+import type { IllustrationName } from '../../theme/illustrations';
 import type { FeedStatus } from '../../types/feedStatus';
 
 interface ListPlaceholderProps {
   feedStatus: FeedStatus;
   skeletonShape?: SkeletonShape;
   isDatasetEmpty: boolean;
-  /** Shown when the city has published nothing. */
-  emptyState: EmptyStateProps;
+  emptyIllustration: IllustrationName;
+  emptyTitle: string;
   onClearFilters: () => void;
 }
 
@@ -23,16 +21,22 @@ export function ListPlaceholder({
   feedStatus,
   skeletonShape,
   isDatasetEmpty,
-  emptyState,
+  emptyIllustration,
+  emptyTitle,
   onClearFilters,
 }: ListPlaceholderProps): ReactElement {
+  const { t } = useTranslation();
   if (feedStatus.availability !== 'ready') {
     return (
       <FeedPlaceholder status={feedStatus} skeletonShape={skeletonShape} />
     );
   }
   return isDatasetEmpty ? (
-    <EmptyState {...emptyState} />
+    <EmptyState
+      illustration={emptyIllustration}
+      title={emptyTitle}
+      message={t('city.notPublished')}
+    />
   ) : (
     <NoMatchState onClearFilters={onClearFilters} />
   );

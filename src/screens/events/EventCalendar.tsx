@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { MonthCalendar } from '../../components/calendar/MonthCalendar';
 import { Card } from '../../components/Card';
 import { SectionHeader } from '../../components/Section';
+import { getMonthRange } from '../../domain/calendarDate';
 import { mergeEventDates, type DatedEvent } from '../../domain/events';
 import { useFormatters } from '../../i18n/LocaleProvider';
 import { SPACING } from '../../theme/metrics';
@@ -32,6 +33,8 @@ export function EventCalendar({
     <>
       <Card style={styles.card}>
         <MonthCalendar
+          // Opens the month of a date that was picked outside the grid.
+          key={getMonthRange(selectedDate).from}
           today={today}
           selection={{ from: selectedDate, to: selectedDate }}
           onPickDate={onPickDate}

@@ -1,11 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { CardList } from '../../components/layout/CardList';
 import { SectionHeader } from '../../components/Section';
-import { DEFAULT_EVENT_FILTERS, type DatedEvent } from '../../domain/events';
+import { resolveDateRange } from '../../domain/dateFilter';
+import {
+  DEFAULT_EVENT_FILTERS,
+  findNextEventDate,
+  type DatedEvent,
+} from '../../domain/events';
 import { useFeedStatus } from '../../hooks/useFeedStatus';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectEventFilters } from '../../store/selectors/eventSelectors';
@@ -17,6 +22,7 @@ import {
 } from '../../store/slices/filtersSlice';
 import { ListControls, ResultCount } from '../city/ListControls';
 import { ListPlaceholder } from '../city/ListPlaceholder';
+import { EmptyDayRow } from './EmptyDayRow';
 import { EventCalendar } from './EventCalendar';
 import { EventCard } from './EventCard';
 import { EventFilterChips } from './EventFilterChips';
@@ -59,13 +65,55 @@ export function EventList(): ReactElement {
   const selectedDate = pickedDate < today ? today : pickedDate;
   const { matches, ongoing, upcoming } = useEventResults(
     keyword,
-    view === 'calendar' ? selectedDate : null,
+    view === 'calendar'
+      ? { from: selectedDate, to: selectedDate }
+      : resolveDateRange(filters.dates, today),
   );
   const showsCalendar = view === 'calendar' && matches.length > 0;
+  const resultCount = ongoing.length + upcoming.length;
+  const outOfRangeCount = matches.length - resultCount;
 
   function clearFilters(): void {
     setKeyword('');
     dispatch(eventFiltersChanged(DEFAULT_EVENT_FILTERS));
+  }
+
+  function showAllDates(): void {
+    dispatch(eventFiltersChanged({ dates: 'allDates' }));
+  }
+
+  function renderPlaceholder(): ReactElement {
+    if (showsCalendar) {
+      return (
+        <EmptyDayRow
+          nextEventDate={findNextEventDate(matches, selectedDate)}
+          onPickDate={setPickedDate}
+        />
+      );
+    }
+    if (outOfRangeCount > 0) {
+      return (
+        <EmptyState
+          illustration="spiralCalendar"
+          title={t('events.otherDates.title')}
+          message={t('events.otherDates.message', { count: outOfRangeCount })}
+          action={{
+            label: t('events.otherDates.showAll'),
+            onPress: showAllDates,
+          }}
+        />
+      );
+    }
+    return (
+      <ListPlaceholder
+        feedStatus={feedStatus}
+        skeletonShape="cover"
+        isDatasetEmpty={isDatasetEmpty}
+        emptyIllustration="balloon"
+        emptyTitle={t('events.empty')}
+        onClearFilters={clearFilters}
+      />
+    );
   }
 
   function renderRow({ item: row }: { item: Row }): ReactElement {
@@ -111,11 +159,7 @@ export function EventList(): ReactElement {
         ListHeaderComponent={
           <>
             {!isDatasetEmpty && (
-              <ResultCount
-                text={t('events.count', {
-                  count: ongoing.length + upcoming.length,
-                })}
-              >
+              <ResultCount text={t('events.count', { count: resultCount })}>
                 <EventViewButton />
               </ResultCount>
             )}
@@ -129,25 +173,18 @@ export function EventList(): ReactElement {
             )}
           </>
         }
-        ListEmptyComponent={
-          showsCalendar ? (
-            <Card>
-              <AppText color="textSecondary">{t('events.emptyDay')}</AppText>
-            </Card>
-          ) : (
-            <ListPlaceholder
-              feedStatus={feedStatus}
-              skeletonShape="cover"
-              isDatasetEmpty={isDatasetEmpty}
-              emptyState={{
-                illustration: 'balloon',
-                title: t('events.empty.title'),
-                message: t('events.empty.message'),
-              }}
-              onClearFilters={clearFilters}
+        ListFooterComponent={
+          view === 'list' && resultCount > 0 && outOfRangeCount > 0 ? (
+            <Button
+              variant="text"
+              label={t('events.otherDates.showMore', {
+                eventCount: outOfRangeCount,
+              })}
+              onPress={showAllDates}
             />
-          )
+          ) : null
         }
+        ListEmptyComponent={renderPlaceholder()}
       />
     </>
   );

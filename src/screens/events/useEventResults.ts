@@ -1,40 +1,33 @@
 import { useMemo } from 'react';
 
+import type { DateRange } from '../../domain/calendarDate';
 import {
-  isEventOnDate,
+  filterEventsByDates,
   partitionEvents,
   type DatedEvent,
 } from '../../domain/events';
 import { searchEvents } from '../../domain/feedSearch';
 import { useAppSelector } from '../../store/hooks';
-import {
-  selectCalendarEvents,
-  selectFilteredEvents,
-} from '../../store/selectors/eventSelectors';
+import { selectFilteredEvents } from '../../store/selectors/eventSelectors';
 import { selectCityDate } from '../../store/slices/clockSlice';
-import type { CalendarDate } from '../../types/common';
 
 interface EventResults {
-  /** With a `calendarDate`, this also holds the matches on other dates. */
+  /** The matches on any date; `ongoing` and `upcoming` are those in the range. */
   matches: readonly DatedEvent[];
   ongoing: DatedEvent[];
   upcoming: DatedEvent[];
 }
 
-/** Applies the stored filters and `keyword`. A `calendarDate` replaces the date filter. */
+/** Applies the stored filters and `keyword`, then the date range. */
 export function useEventResults(
   keyword: string,
-  calendarDate: CalendarDate | null,
+  { from, to }: DateRange,
 ): EventResults {
   const today = useAppSelector(selectCityDate);
-  const events = useAppSelector(
-    calendarDate ? selectCalendarEvents : selectFilteredEvents,
-  );
+  const events = useAppSelector(selectFilteredEvents);
   return useMemo(() => {
     const matches = searchEvents(events, keyword);
-    const listedEvents = calendarDate
-      ? matches.filter(event => isEventOnDate(event, calendarDate))
-      : matches;
-    return { matches, ...partitionEvents(listedEvents, today) };
-  }, [calendarDate, events, keyword, today]);
+    const matchesInRange = filterEventsByDates(matches, { from, to });
+    return { matches, ...partitionEvents(matchesInRange, today) };
+  }, [events, from, keyword, to, today]);
 }

@@ -107,7 +107,6 @@ export function PlaceList(): ReactElement {
         )}
         feedStatus={feedStatus}
         queryKey={JSON.stringify([activeLayers, keyword])}
-        keyboardDismissMode="on-drag"
         ListHeaderComponent={
           <>
             <ConnectionBanners feedStatus={feedStatus} />
@@ -119,11 +118,8 @@ export function PlaceList(): ReactElement {
           <ListPlaceholder
             feedStatus={feedStatus}
             isDatasetEmpty={!hasPlaces}
-            emptyState={{
-              illustration: 'worldMap',
-              title: t('map.empty.title'),
-              message: t('map.empty.message'),
-            }}
+            emptyIllustration="worldMap"
+            emptyTitle={t('map.empty')}
             onClearFilters={clearFilters}
           />
         }

@@ -95,11 +95,8 @@ export function SalonList(): ReactElement {
           <ListPlaceholder
             feedStatus={feedStatus}
             isDatasetEmpty={isDatasetEmpty}
-            emptyState={{
-              illustration: 'teddyBear',
-              title: t('salons.empty.title'),
-              message: t('salons.empty.message'),
-            }}
+            emptyIllustration="teddyBear"
+            emptyTitle={t('salons.empty')}
             onClearFilters={clearFilters}
           />
         }

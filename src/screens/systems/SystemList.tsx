@@ -100,11 +100,8 @@ export function SystemList(): ReactElement {
           <ListPlaceholder
             feedStatus={feedStatus}
             isDatasetEmpty={isDatasetEmpty}
-            emptyState={{
-              illustration: 'handshake',
-              title: t('systems.empty.title'),
-              message: t('systems.empty.message'),
-            }}
+            emptyIllustration="handshake"
+            emptyTitle={t('systems.empty')}
             onClearFilters={clearFilters}
           />
         }

@@ -1,8 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { groupSavedItems } from '../../domain/catalog';
+import { selectListedEvents } from './eventSelectors';
 import {
-  selectEvents,
   selectFacilities,
   selectSalons,
   selectSystems,
@@ -11,7 +11,13 @@ import {
 import { selectSavedItems } from './savedSelectors';
 
 export const selectCatalog = createSelector(
-  [selectSystems, selectEvents, selectSalons, selectFacilities, selectVaccines],
+  [
+    selectSystems,
+    selectListedEvents,
+    selectSalons,
+    selectFacilities,
+    selectVaccines,
+  ],
   (systems, events, salons, facilities, vaccines) => ({
     systems,
     events,

@@ -25,6 +25,13 @@ const selectDatedEvents = createSelector(
   buildDatedEvents,
 );
 
+/** Sorted by start. Like the server, omits events that ended before today, which an old cache holds. */
+export const selectListedEvents = createSelector(
+  [selectDatedEvents, selectCityDate],
+  (events, today) =>
+    filterEventsByDates(events, resolveDateRange('allDates', today)),
+);
+
 export const selectEventFilters = createSelector(
   [selectStoredEventFilters, selectCityDate],
   (filters, today): EventFilters => ({
@@ -34,15 +41,9 @@ export const selectEventFilters = createSelector(
 );
 
 /** Matches every filter except the dates. */
-export const selectCalendarEvents = createSelector(
-  [selectDatedEvents, selectEventFilters, selectFamily],
-  filterEvents,
-);
-
 export const selectFilteredEvents = createSelector(
-  [selectCalendarEvents, selectEventFilters, selectCityDate],
-  (events, { dates }, today) =>
-    filterEventsByDates(events, resolveDateRange(dates, today)),
+  [selectListedEvents, selectEventFilters, selectFamily],
+  filterEvents,
 );
 
 export const selectFamilyEventFilters = createSelector(

@@ -6,6 +6,7 @@ export const city = {
     saved: 'Saved',
   },
   myChildren: 'My children',
+  notPublished: 'The city hasn’t published any yet. Pull down to check again.',
   monthCalendar: { previous: 'Previous month', next: 'Next month' },
   deviceCalendar: {
     added: 'In your calendar',

@@ -20,6 +20,7 @@ export const events = {
     thisWeek: 'This week',
     nextWeek: 'Next week',
     next30Days: 'Next 30 days',
+    allDates: 'All dates',
   },
   rangeHint: 'Or tap a first and a last day.',
   views: { list: 'List', calendar: 'Calendar' },
@@ -38,11 +39,19 @@ export const events = {
   openPage: 'Open event page',
   about: 'About',
   addToCalendar: 'Add to device calendar',
-  empty: {
-    title: 'No events listed yet',
-    message: 'The city hasn’t published any yet. Pull down to check again.',
+  empty: 'No events listed yet',
+  emptyDay: {
+    title: 'Nothing on this day',
+    next: 'Next: {{date}}',
+    noNext: 'Nothing later is listed yet',
   },
-  emptyDay: 'Nothing on this day. Days with a dot have events.',
+  otherDates: {
+    title: 'Nothing on these dates',
+    message_one: '{{count}} event matches on another date.',
+    message_other: '{{count}} events match on other dates.',
+    showAll: 'Show all dates',
+    showMore: 'Show {{eventCount}} more on other dates',
+  },
   home: {
     title: 'Events this week',
     empty: 'Nothing more this week',

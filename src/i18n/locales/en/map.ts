@@ -20,11 +20,7 @@ export const map = {
   colocatedCount: '{{placeCount}} more here',
   viewSalon: 'View salon',
   viewEvent: 'View event',
-  empty: {
-    title: 'No places yet',
-    message:
-      'They will appear here once the city publishes them. Pull down to refresh.',
-  },
+  empty: 'No places listed yet',
   markers: {
     place: '{{kind}}: {{title}}',
     site: '{{kind}}: {{title}}, and {{otherCount}} more here',

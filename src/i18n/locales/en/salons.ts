@@ -13,10 +13,7 @@ export const salons = {
     finished: 'Finished',
   },
   noSessions: 'No sessions announced',
-  empty: {
-    title: 'No salons listed yet',
-    message: 'The city hasn’t published any yet. Pull down to check again.',
-  },
+  empty: 'No salons listed yet',
   kind: 'Parent and child salon',
   cancellation: '{{session}} is cancelled.',
   notes: 'Notes',

@@ -18,10 +18,7 @@ export const systems = {
     age: 'By age',
     ward: 'By ward',
   },
-  empty: {
-    title: 'No support listed yet',
-    message: 'The city hasn’t published any yet. Pull down to check again.',
-  },
+  empty: 'No support listed yet',
   about: 'About',
   eligibility: 'Who can use it',
   howToApply: 'How to apply',

@@ -19,6 +19,7 @@ export const events = {
     thisWeek: '今週',
     nextWeek: '来週',
     next30Days: '30日以内',
+    allDates: 'すべての期間',
   },
   rangeHint: '開始日と終了日をタップしても選べます。',
   views: { list: 'リスト', calendar: 'カレンダー' },
@@ -36,12 +37,18 @@ export const events = {
   openPage: 'イベントのページを開く',
   about: '内容',
   addToCalendar: 'カレンダーに追加',
-  empty: {
-    title: 'イベントはまだありません',
-    message:
-      '市が公開すると、ここに表示されます。画面を下に引くと更新できます。',
+  empty: 'イベントはまだありません',
+  emptyDay: {
+    title: 'この日はありません',
+    next: '次は{{date}}',
+    noNext: 'この先の予定も未定です',
   },
-  emptyDay: 'この日のイベントはありません。印のある日を選んでみてください。',
+  otherDates: {
+    title: 'この期間にはありません',
+    message_other: 'ほかの日に{{count}}件あります。',
+    showAll: 'すべての期間で見る',
+    showMore: 'ほかの日の{{eventCount}}件も見る',
+  },
   home: {
     title: '今週のイベント',
     empty: '今週はもうありません',

@@ -19,11 +19,7 @@ export const map = {
   colocatedCount: 'ほか{{placeCount}}件',
   viewSalon: 'サロンの詳細',
   viewEvent: 'イベントの詳細',
-  empty: {
-    title: '施設の情報はまだありません',
-    message:
-      '市が公開すると、ここに表示されます。画面を下に引くと更新できます。',
-  },
+  empty: '施設の情報はまだありません',
   markers: {
     place: '{{kind}}：{{title}}',
     site: '{{kind}}：{{title}}、ほか{{otherCount}}件',

@@ -12,11 +12,7 @@ export const salons = {
     finished: '終了',
   },
   noSessions: '開催日は未定です',
-  empty: {
-    title: 'サロンはまだありません',
-    message:
-      '市が公開すると、ここに表示されます。画面を下に引くと更新できます。',
-  },
+  empty: 'サロンはまだありません',
   kind: '子育てサロン',
   cancellation: '{{session}}は中止になりました。',
   notes: 'ご案内',

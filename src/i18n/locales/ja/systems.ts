@@ -17,11 +17,7 @@ export const systems = {
     age: '年齢順',
     ward: '区の順',
   },
-  empty: {
-    title: '支援制度はまだありません',
-    message:
-      '市が公開すると、ここに表示されます。画面を下に引くと更新できます。',
-  },
+  empty: '支援制度はまだありません',
   about: '内容',
   eligibility: '対象となる方',
   howToApply: '申請・利用方法',
