@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SCREEN_MARGIN, SPACING } from '../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
