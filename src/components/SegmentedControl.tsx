@@ -28,49 +28,47 @@ export function SegmentedControl<Value>({
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useTheme();
   return (
-    <View
-      role={role === 'tab' ? 'tablist' : 'radiogroup'}
-      style={[styles.track, { backgroundColor: colors.track }]}
-    >
-      {options.map(option => {
-        const isSelected = option.value === value;
-        const color = isSelected ? colors.primary : colors.textSecondary;
-        return (
-          <Touchable
-            key={String(option.value)}
-            role={role}
-            aria-label={option.accessibilityLabel}
-            aria-selected={role === 'tab' ? isSelected : undefined}
-            aria-checked={role === 'radio' ? isSelected : undefined}
-            onPress={() => onChange(option.value)}
-            style={[
-              styles.segment,
-              // Equal widths; a segment whose label is wider wraps to a new row.
-              { minWidth: `${99.9 / options.length}%` },
-              isSelected && [
-                styles.selected,
-                { backgroundColor: colors.surface },
-              ],
-            ]}
-          >
-            {option.icon && <Icon name={option.icon} size={18} color={color} />}
-            <AppText variant="label" style={[styles.label, { color }]}>
-              {option.label}
-            </AppText>
-          </Touchable>
-        );
-      })}
+    <View style={[styles.track, { backgroundColor: colors.track }]}>
+      <View role={role === 'tab' ? 'tablist' : 'radiogroup'} style={styles.row}>
+        {options.map(option => {
+          const isSelected = option.value === value;
+          const color = isSelected ? colors.primary : colors.textSecondary;
+          return (
+            <Touchable
+              key={String(option.value)}
+              role={role}
+              aria-label={option.accessibilityLabel}
+              aria-selected={role === 'tab' ? isSelected : undefined}
+              aria-checked={role === 'radio' ? isSelected : undefined}
+              onPress={() => onChange(option.value)}
+              style={[
+                styles.segment,
+                // Equal widths; a segment whose label is wider wraps to a new row.
+                { minWidth: `${99.9 / options.length}%` },
+                isSelected && [
+                  styles.selected,
+                  { backgroundColor: colors.surface },
+                ],
+              ]}
+            >
+              {option.icon && (
+                <Icon name={option.icon} size={18} color={color} />
+              )}
+              <AppText variant="label" style={[styles.label, { color }]}>
+                {option.label}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  track: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    padding: 2,
-    borderRadius: RADIUS.small + 2,
-  },
+  track: { padding: 2, borderRadius: RADIUS.small + 2 },
+  // No padding here: Yoga resolves a percentage `minWidth` against the row's parent.
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',
