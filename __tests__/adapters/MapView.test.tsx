@@ -5,6 +5,8 @@ import NativeMapView, { Marker } from 'react-native-maps';
 
 import { MapView } from '../../src/adapters/MapView';
 import type { MapViewHandle } from '../../src/ports/nativeViews';
+import type { ColorScheme } from '../../src/types/common';
+import { setPlatform } from './setPlatform';
 
 jest.mock('react-native-maps', () => ({
   __esModule: true,
@@ -28,9 +30,7 @@ function emitMapEvent(eventName: string, payload?: object): void {
   fireEvent(screen.UNSAFE_getByType(NativeMapView), eventName, payload);
 }
 
-beforeEach(() => {
-  jest.clearAllMocks();
-  jest.useFakeTimers();
+function buildMap(colorScheme: ColorScheme) {
   const marker = {
     key: 'library',
     coordinate,
@@ -38,18 +38,24 @@ beforeEach(() => {
     content: <Text>1</Text>,
     onPress: onMarkerPress,
   };
-  render(
+  return (
     <MapView
       ref={mapRef}
       initialRegion={region}
       markers={[marker]}
       isInteractive
-      colorScheme="light"
+      colorScheme={colorScheme}
       onPress={onPress}
       onRegionChange={onRegionChange}
-    />,
-    { createNodeMock: () => nativeMap },
+    />
   );
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.useFakeTimers();
+  setPlatform('android');
+  render(buildMap('light'), { createNodeMock: () => nativeMap });
 });
 
 test('a tap on the map reports its coordinate', () => {
@@ -85,6 +91,39 @@ test('a camera command is deferred until the map is ready', () => {
   emitMapEvent('mapReady');
 
   expect(nativeMap.animateToRegion).toHaveBeenCalledWith(nativeRegion);
+});
+
+test('a reattached map repeats a camera command that has not moved it', () => {
+  emitMapEvent('mapReady');
+  mapRef.current?.showRegion(region);
+
+  emitMapEvent('mapReady');
+
+  expect(nativeMap.animateToRegion).toHaveBeenCalledTimes(2);
+});
+
+test('a reattached map does not repeat a finished camera command', () => {
+  emitMapEvent('mapReady');
+  mapRef.current?.showRegion(region);
+  emitMapEvent('regionChangeComplete', nativeRegion);
+
+  emitMapEvent('mapReady');
+
+  expect(nativeMap.animateToRegion).toHaveBeenCalledTimes(1);
+});
+
+test('a theme change on Android mounts a new map at the current region', () => {
+  const pannedRegion = { ...nativeRegion, latitude: 43.1 };
+  emitMapEvent('regionChangeComplete', pannedRegion);
+  const lightMap = screen.UNSAFE_getByType(NativeMapView);
+
+  screen.rerender(buildMap('dark'));
+
+  expect(lightMap).not.toBeOnTheScreen();
+  expect(screen.UNSAFE_getByType(NativeMapView)).toHaveProp(
+    'initialRegion',
+    pannedRegion,
+  );
 });
 
 test('fitCoordinates passes the edge padding', () => {

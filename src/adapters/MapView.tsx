@@ -5,11 +5,12 @@ import {
   useState,
   type ReactElement,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import NativeMapView, {
   Marker,
   Polyline,
   type MapPressEvent,
+  type Region,
 } from 'react-native-maps';
 
 import type { MapMarker, MapViewProps } from '../ports/nativeViews';
@@ -55,7 +56,7 @@ function MarkerView({ marker }: { marker: MapMarker }): ReactElement {
   );
 }
 
-export function MapView({
+function MapInstance({
   ref,
   initialRegion,
   markers,
@@ -70,19 +71,25 @@ export function MapView({
   const isReadyRef = useRef(false);
   const pendingCommandRef = useRef<() => void>(null);
 
-  // Android drops a camera command that precedes `onMapReady`.
+  // Android drops a camera command that precedes `onMapReady`, which it emits again
+  // whenever the screen is reattached. So a command is pending until the map has moved.
   function runWhenReady(command: () => void): void {
+    pendingCommandRef.current = command;
     if (isReadyRef.current) {
       command();
-    } else {
-      pendingCommandRef.current = command;
     }
   }
 
   function handleMapReady(): void {
     isReadyRef.current = true;
     pendingCommandRef.current?.();
-    pendingCommandRef.current = null;
+  }
+
+  function handleRegionChange(region: Region): void {
+    if (isReadyRef.current) {
+      pendingCommandRef.current = null;
+    }
+    onRegionChange?.(toMapRegion(region));
   }
 
   function handlePress({ nativeEvent }: MapPressEvent): void {
@@ -120,7 +127,7 @@ export function MapView({
         poiClickEnabled={false}
         toolbarEnabled={false}
         onMapReady={handleMapReady}
-        onRegionChangeComplete={region => onRegionChange?.(toMapRegion(region))}
+        onRegionChangeComplete={handleRegionChange}
         onPress={handlePress}
       >
         {routeLine && (
@@ -135,5 +142,21 @@ export function MapView({
         ))}
       </NativeMapView>
     </View>
+  );
+}
+
+/** Android reads `colorScheme` once, so a change mounts a new map at the same region. */
+export function MapView(props: MapViewProps): ReactElement {
+  const [lastRegion, setLastRegion] = useState(props.initialRegion);
+  return (
+    <MapInstance
+      key={Platform.OS === 'android' ? props.colorScheme : undefined}
+      {...props}
+      initialRegion={lastRegion}
+      onRegionChange={region => {
+        setLastRegion(region);
+        props.onRegionChange?.(region);
+      }}
+    />
   );
 }
