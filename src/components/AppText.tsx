@@ -12,17 +12,21 @@ import {
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: keyof Colors;
+  'aria-live'?: 'polite' | 'assertive';
 }
 
 export function AppText({
   variant = 'body',
   color = 'text',
+  'aria-live': liveRegion,
   style,
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Text
+      // Unlike `View`, a native `Text` ignores `aria-live`.
+      accessibilityLiveRegion={liveRegion}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[TYPOGRAPHY[variant], { color: colors[color] }, style]}
       {...textProps}

@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -26,11 +27,18 @@ export function BottomSheet({
 }: BottomSheetProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const translateY = useEntranceProgress().interpolate({
     inputRange: [0, 1],
     outputRange: [160, 0],
   });
+
+  // A tapped notification can open another screen, which the sheet would cover.
+  useEffect(
+    () => navigation.addListener('blur', onClose),
+    [navigation, onClose],
+  );
 
   return (
     <ModalOverlay

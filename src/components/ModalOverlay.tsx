@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import {
   Animated,
+  Keyboard,
   Modal,
   Pressable,
   StyleSheet,
@@ -13,7 +14,7 @@ import { useTheme } from '../theme/theme';
 
 interface ModalOverlayProps {
   accessibilityLabel: string;
-  /** Called for a tap outside the content and for Android's back button. */
+  /** Called for a tap outside the content, Android's back button and VoiceOver's escape gesture. */
   onClose: () => void;
   children: ReactNode;
   style: StyleProp<ViewStyle>;
@@ -28,6 +29,9 @@ export function ModalOverlay({
 }: ModalOverlayProps): ReactElement {
   const { colors } = useTheme();
   const opacity = useEntranceProgress();
+
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
     <Modal
       transparent
@@ -37,6 +41,7 @@ export function ModalOverlay({
       onRequestClose={onClose}
     >
       <Animated.View
+        onAccessibilityEscape={onClose}
         style={[
           styles.scrim,
           { backgroundColor: colors.scrim, opacity },

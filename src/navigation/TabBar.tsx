@@ -1,7 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { Route } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { AppText } from '../components/AppText';
 import { Icon, type IconName } from '../components/Icon';
@@ -21,6 +22,12 @@ const TAB_ICONS: Record<
   Vaccines: { selected: 'shield-plus', unselected: 'shield-plus-outline' },
 };
 
+/** iOS has no trait for `tablist`, and `role` would override `accessibilityRole`. */
+const BAR_ROLE_PROPS = Platform.select<ViewProps>({
+  ios: { accessibilityRole: 'tabbar' },
+  default: { role: 'tablist' },
+});
+
 export function TabBar({
   state,
   navigation,
@@ -28,9 +35,16 @@ export function TabBar({
 }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+
+  function handleTabPress({ key, name, params }: Route<string>): void {
+    // `useScrollToTop` listens for this event.
+    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    navigation.navigate(name, params);
+  }
+
   return (
     <View
-      role="tablist"
+      {...BAR_ROLE_PROPS}
       style={[
         styles.bar,
         {
@@ -49,7 +63,7 @@ export function TabBar({
             key={route.key}
             role="tab"
             aria-selected={isSelected}
-            onPress={() => navigation.navigate(name, route.params)}
+            onPress={() => handleTabPress(route)}
             style={styles.tab}
           >
             <Icon

@@ -7,7 +7,7 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
@@ -84,7 +84,6 @@ export function ConfirmationProvider({
   const requestConfirmation = useCallback<RequestConfirmation>(
     confirmation =>
       new Promise(resolve => {
-        Keyboard.dismiss();
         setDialog({
           ...confirmation,
           onResult: isConfirmed => {

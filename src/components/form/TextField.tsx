@@ -49,6 +49,8 @@ export function TextField<Values extends FieldValues, Output>({
           onChangeText={field.onChange}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
+          // iOS scrolls the form to a multiline input only if that does not scroll itself.
+          scrollEnabled={!inputProps.multiline}
           placeholderTextColor={colors.textSecondary}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={[

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -11,6 +11,7 @@ import type { FeedStatus } from '../../types/feedStatus';
 import { useRefreshControl } from './useRefreshControl';
 
 interface ScrollContentProps {
+  ref?: Ref<ScrollView>;
   children: ReactNode;
   /** Enables pull to refresh. */
   feedStatus?: FeedStatus;
@@ -19,12 +20,14 @@ interface ScrollContentProps {
 
 /** A scrolling column inside the screen margins. Long lists use `CardList`. */
 export function ScrollContent({
+  ref,
   children,
   feedStatus,
   contentStyle,
 }: ScrollContentProps): ReactElement {
   return (
     <ScrollView
+      ref={ref}
       keyboardShouldPersistTaps="handled"
       refreshControl={useRefreshControl(feedStatus)}
       contentContainerStyle={[styles.content, contentStyle]}

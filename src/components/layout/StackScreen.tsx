@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING } from '../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
@@ -27,9 +28,15 @@ export function StackScreen({
   headerControl,
   footer,
 }: StackScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
   return (
     // Padding on both platforms: from Android 15 the window no longer resizes.
-    <KeyboardAvoidingView behavior="padding" style={styles.container}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home bar, for which `Footer` leaves room.
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.container}
+    >
       <Screen>
         <View role="banner" style={styles.header}>
           <BackButton isEditor={isEditor} />

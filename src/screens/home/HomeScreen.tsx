@@ -1,4 +1,6 @@
-import type { ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
@@ -21,10 +23,13 @@ import { UnreadableRecordsBanner } from './UnreadableRecordsBanner';
 
 export function HomeScreen(): ReactElement {
   const feedStatus = useFeedStatus(DATASETS);
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
+
   return (
     <Screen>
       <HomeHeader />
-      <ScrollContent feedStatus={feedStatus}>
+      <ScrollContent ref={scrollRef} feedStatus={feedStatus}>
         <OfflineBanner status={feedStatus} />
         <UnreadableRecordsBanner />
         <ProfileBanners />

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { FeedPlaceholder } from '../../components/FeedPlaceholder';
 import { IconButton } from '../../components/IconButton';
@@ -54,6 +55,8 @@ export function VaccinesScreen({
     section === 'checkups' ? 'checkups' : 'vaccines',
   ]);
   const isReady = feedStatus.availability === 'ready';
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
   const list =
     section === 'checkups' ? (
       <CheckupList schedule={schedule} />
@@ -81,7 +84,7 @@ export function VaccinesScreen({
           <ProfileChips profiles={children} selectedId={schedule.child.id} />
         </View>
       )}
-      <ScrollContent feedStatus={feedStatus}>
+      <ScrollContent ref={scrollRef} feedStatus={feedStatus}>
         {isReady && <OfflineBanner status={feedStatus} />}
         {!schedule && <AddChildRow />}
         {schedule && schedule.vaccines.length > 0 && (
