@@ -65,6 +65,13 @@ describe('getDueNotices', () => {
     );
   });
 
+  test('leaves out a dose before a recorded one', () => {
+    const records = [buildDoseRecord('rotavirus_rv1', 2, 90)];
+    expect(getChildNoticeIds({ ageDays: 90, records })).not.toContain(
+      'rotavirus_rv1/1',
+    );
+  });
+
   test('leaves out an exempt vaccine', () => {
     expect(
       getChildNoticeIds({ ageDays: 150, exemptVaccineIds: ['bcg'] }),
@@ -98,6 +105,12 @@ describe('getOlderDoses', () => {
       getOlderDoses([buildChildSchedule({ ageDays })], getDateAtAge(ageDays))
         .doseCount,
     ).toBe(expectedCount);
+  });
+
+  test('counts a dose before a recorded one', () => {
+    const records = [buildDoseRecord('rotavirus_rv1', 2, 90)];
+    const schedule = buildChildSchedule({ ageDays: 90, records });
+    expect(getOlderDoses([schedule], getDateAtAge(90)).doseCount).toBe(1);
   });
 });
 

@@ -60,6 +60,37 @@ describe('a child’s schedule', () => {
     );
   });
 
+  test('an interval that ends past the age limit refers to the doctor', async () => {
+    const child = buildChild({ birthDate: '2026-02-01' });
+    await openVaccines({
+      profile: [child],
+      vaccinationRecord: [
+        buildVaccinationRecord(child.id, {
+          vaccineId: 'hepatitis_b',
+          date: '2027-01-12',
+        }),
+      ],
+    });
+    expect(
+      screen.getByRole('button', { name: /^Hepatitis B/ }),
+    ).toHaveTextContent(/past the usual age limit, so ask your doctor/);
+  });
+
+  test('a dose before a recorded one asks for its date', async () => {
+    await openVaccines({
+      vaccinationRecord: [
+        buildVaccinationRecord(BABY.id, {
+          vaccineId: 'rotavirus_rv1',
+          doseIndex: 2,
+          date: '2027-01-12',
+        }),
+      ],
+    });
+    expect(
+      screen.getByRole('button', { name: /^Rotavirus/ }),
+    ).toHaveTextContent(/Not recorded.*Add the date of dose 1/);
+  });
+
   test('a dose without catch-up names its last day', async () => {
     await openVaccines();
     expect(

@@ -1,6 +1,8 @@
 import type { CalendarDate } from '../types/common';
 import { addMonths, countDaysBetween, getMonth, getYear } from './calendarDate';
 
+export const AVERAGE_MONTH_DAYS = 30.4375;
+
 export interface Age {
   years: number;
   months: number;

@@ -20,7 +20,7 @@ export type DueNotice = { child: Child } & (
   | ({ kind: 'checkup' } & ScheduledCheckup)
 );
 
-/** The routine doses that are too far past to be a notice, and the children who lack them. */
+/** The unrecorded routine doses that are too old to be a notice, and the children who lack them. */
 export interface OlderDoses {
   doseCount: number;
   children: Child[];
@@ -83,9 +83,15 @@ export function getOlderDoses(
 ): OlderDoses {
   const childPerDose = schedules.flatMap(({ child, vaccines }) =>
     vaccines
-      .filter(({ vaccine }) => vaccine.category === 'routine')
+      .filter(
+        ({ vaccine, isCounted }) => isCounted && vaccine.category === 'routine',
+      )
       .flatMap(({ doses }) => doses)
-      .filter(dose => dose.canBeUrged && isLongPast(dose.targetDate, today))
+      .filter(
+        dose =>
+          dose.isPresumedGiven ||
+          (dose.canBeUrged && isLongPast(dose.targetDate, today)),
+      )
       .map(() => child),
   );
   return {

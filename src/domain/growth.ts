@@ -1,11 +1,10 @@
 import type { CalendarDate } from '../types/common';
 import type { GrowthPercentile, Measure, Sex } from '../types/feed';
 import type { DiaryEntry } from '../types/records';
+import { AVERAGE_MONTH_DAYS } from './age';
 import { countDaysBetween } from './calendarDate';
 import { interpolateLine, type Band, type Point } from './chart';
 import { sortBy } from './collections';
-
-const AVERAGE_MONTH_DAYS = 30.4375;
 
 export const MEASURES: readonly Measure[] = ['height', 'weight'];
 

@@ -13,12 +13,16 @@ import {
 } from '../../support/vaccineFixtures';
 
 describe('getDoseStatus', () => {
-  const records = [buildDoseRecord('dpt_ipv_hib', 1, 85)];
+  const records = [
+    buildDoseRecord('dpt_ipv_hib', 1, 85),
+    buildDoseRecord('hepatitis_b', 2, 85),
+  ];
 
   test.each([
     ['dpt_ipv_hib', 1, 85, 'done'],
     ['dpt_ipv_hib', 2, 105, 'beforeEarliestDate'],
     ['dpt_ipv_hib', 2, 106, 'due'],
+    ['hepatitis_b', 1, 85, 'unrecorded'],
     ['bcg', 1, 0, 'beforeTargetDate'],
     ['bcg', 1, 365, 'overdue'],
     ['mr', 1, 365, 'upcoming'],
@@ -75,6 +79,11 @@ describe('getRoutineProgress', () => {
 
   test('does not count a dose before its earliest date as due now', () => {
     const records = [buildDoseRecord('dpt_ipv_hib', 1, 95)];
+    expect(getProgress({ ageDays: 100, records }).dueNowCount).toBe(3);
+  });
+
+  test('does not count a dose before a recorded one as due now', () => {
+    const records = [buildDoseRecord('rotavirus_rv1', 2, 95)];
     expect(getProgress({ ageDays: 100, records }).dueNowCount).toBe(3);
   });
 

@@ -8,7 +8,7 @@ import {
   VACCINES,
 } from '../../support/vaccineFixtures';
 
-function getEarliest(
+function getEarliestDate(
   vaccineId: string,
   doseIndex: number,
   records: VaccinationRecord[],
@@ -23,7 +23,7 @@ function getEarliest(
 
 describe('getEarliestDoseDate', () => {
   test('is the minimum age without records', () => {
-    expect(getEarliest('pneumococcal', 2, [])).toEqual({
+    expect(getEarliestDate('pneumococcal', 2, [])).toEqual({
       date: getDateAtAge(90),
       reason: 'minimumAge',
     });
@@ -31,7 +31,7 @@ describe('getEarliestDoseDate', () => {
 
   test('keeps the interval after a late previous dose', () => {
     const record = buildDoseRecord('pneumococcal', 1, 80);
-    expect(getEarliest('pneumococcal', 2, [record])).toEqual({
+    expect(getEarliestDate('pneumococcal', 2, [record])).toEqual({
       date: getDateAtAge(108),
       reason: 'doseInterval',
       record,
@@ -41,7 +41,7 @@ describe('getEarliestDoseDate', () => {
 
   test('keeps the minimum age when the interval ends before it', () => {
     const records = [buildDoseRecord('pneumococcal', 3, 120)];
-    expect(getEarliest('pneumococcal', 4, records).date).toBe(
+    expect(getEarliestDate('pneumococcal', 4, records).date).toBe(
       getDateAtAge(366),
     );
   });
@@ -51,7 +51,7 @@ describe('getEarliestDoseDate', () => {
       buildDoseRecord('hepatitis_b', 1, 100),
       buildDoseRecord('hepatitis_b', 2, 128),
     ];
-    expect(getEarliest('hepatitis_b', 3, records)).toMatchObject({
+    expect(getEarliestDate('hepatitis_b', 3, records)).toMatchObject({
       date: getDateAtAge(240),
       record: records[0],
     });
@@ -59,17 +59,24 @@ describe('getEarliestDoseDate', () => {
 
   test('adds up the intervals across an unrecorded dose', () => {
     const records = [buildDoseRecord('pneumococcal', 1, 100)];
-    expect(getEarliest('pneumococcal', 3, records).date).toBe(
+    expect(getEarliestDate('pneumococcal', 3, records).date).toBe(
       getDateAtAge(156),
     );
   });
 
-  test('ignores the records of the dose itself and of later doses', () => {
+  test('keeps the interval after an earlier dose that was dated last', () => {
     const records = [
-      buildDoseRecord('varicella', 1, 400),
-      buildDoseRecord('varicella', 2, 600),
+      buildDoseRecord('pneumococcal', 2, 90),
+      buildDoseRecord('pneumococcal', 1, 130),
     ];
-    expect(getEarliest('varicella', 1, records).reason).toBe('minimumAge');
+    expect(getEarliestDate('pneumococcal', 3, records).date).toBe(
+      getDateAtAge(158),
+    );
+  });
+
+  test('ignores the record of the dose itself', () => {
+    const records = [buildDoseRecord('varicella', 1, 400)];
+    expect(getEarliestDate('varicella', 1, records).reason).toBe('minimumAge');
   });
 });
 
@@ -77,7 +84,7 @@ describe('the interval between injected live vaccines', () => {
   const records = [buildDoseRecord('mr', 1, 370)];
 
   test('is 28 days', () => {
-    expect(getEarliest('varicella', 1, records)).toMatchObject({
+    expect(getEarliestDate('varicella', 1, records)).toMatchObject({
       date: getDateAtAge(398),
       reason: 'liveVaccineInterval',
     });
@@ -91,18 +98,28 @@ describe('the interval between injected live vaccines', () => {
     'for a dose given on day %i, with the other on day 370, gives the reason %s',
     (ageDays, expectedReason) => {
       expect(
-        getEarliest('varicella', 1, records, getDateAtAge(ageDays)).reason,
+        getEarliestDate('varicella', 1, records, getDateAtAge(ageDays)).reason,
       ).toBe(expectedReason);
     },
   );
 
+  test('also follows a later dose of the same vaccine', () => {
+    const laterDoseRecords = [buildDoseRecord('varicella', 2, 600)];
+    expect(getEarliestDate('varicella', 1, laterDoseRecords).date).toBe(
+      getDateAtAge(628),
+    );
+  });
+
   test('does not delay an inactivated vaccine', () => {
-    expect(getEarliest('pneumococcal', 4, records).reason).toBe('minimumAge');
+    expect(getEarliestDate('pneumococcal', 4, records).reason).toBe(
+      'minimumAge',
+    );
   });
 
   test('does not follow an oral vaccine', () => {
     expect(
-      getEarliest('bcg', 1, [buildDoseRecord('rotavirus_rv1', 2, 150)]).reason,
+      getEarliestDate('bcg', 1, [buildDoseRecord('rotavirus_rv1', 2, 150)])
+        .reason,
     ).toBe('minimumAge');
   });
 });

@@ -27,6 +27,23 @@ describe('targetDate', () => {
       getScheduledDose('varicella', 2, { ageDays: 540, records }).targetDate,
     ).toBe(getDateAtAge(540 + 28 + 92));
   });
+
+  test('stays past for an unstarted series that was overdue before a live vaccine', () => {
+    const records = [buildDoseRecord('mr', 2, 2000)];
+    expect(
+      getScheduledDose('bcg', 1, { ageDays: 2000, records }).targetDate,
+    ).toBe(getDateAtAge(153));
+  });
+
+  test('follows a live vaccine for an overdue dose of a started series', () => {
+    const records = [
+      buildDoseRecord('varicella', 1, 1900),
+      buildDoseRecord('mr', 2, 1980),
+    ];
+    expect(
+      getScheduledDose('varicella', 2, { ageDays: 1980, records }).targetDate,
+    ).toBe(getDateAtAge(2008));
+  });
 });
 
 describe('canBeUrged', () => {
@@ -34,6 +51,13 @@ describe('canBeUrged', () => {
     const records = [buildDoseRecord('bcg', 1, 153)];
     expect(
       getScheduledDose('bcg', 1, { ageDays: 160, records }).canBeUrged,
+    ).toBe(false);
+  });
+
+  test('is false for a dose before a recorded one', () => {
+    const records = [buildDoseRecord('hepatitis_b', 2, 90)];
+    expect(
+      getScheduledDose('hepatitis_b', 1, { ageDays: 90, records }).canBeUrged,
     ).toBe(false);
   });
 
@@ -60,7 +84,7 @@ describe('canBeUrged', () => {
 });
 
 describe('a vaccine without catch-up', () => {
-  test('is urged on its last day', () => {
+  test('is remindable on its last day', () => {
     expect(
       getScheduledDose('rotavirus_rv1', 1, { ageDays: 104 }).canBeUrged,
     ).toBe(true);
@@ -86,6 +110,14 @@ describe('a vaccine without catch-up', () => {
     ).toBe(true);
   });
 
+  test('continues when only the second dose is recorded', () => {
+    const records = [buildDoseRecord('rotavirus_rv5', 2, 95)];
+    expect(
+      getScheduledDose('rotavirus_rv5', 3, { ageDays: 123, records })
+        .canBeUrged,
+    ).toBe(true);
+  });
+
   test('ends when the interval runs past the last day', () => {
     const records = [buildDoseRecord('rotavirus_rv1', 1, 150)];
     expect(
@@ -94,7 +126,7 @@ describe('a vaccine without catch-up', () => {
     ).toBe(true);
   });
 
-  test('is not urged for a date after an unrecorded first dose closes', () => {
+  test('is not remindable for a date after an unrecorded first dose closes', () => {
     const options = { ageDays: 60, exemptVaccineIds: ['rotavirus_rv1'] };
     expect(getScheduledDose('rotavirus_rv5', 3, options).canBeUrged).toBe(
       false,

@@ -55,15 +55,16 @@ function isAllowedOn(
   records: VaccinationRecord[],
 ) {
   const limits = [window.minDate];
-  for (const { vaccineId = '', doseIndex, date: recordDate } of records) {
+  for (const { vaccineId = '', doseIndex = 0, date: recordDate } of records) {
+    const isOwnRecord = vaccineId === vaccine.id && doseIndex === dose.index;
     if (
-      vaccineId !== vaccine.id &&
+      !isOwnRecord &&
       vaccine.isLiveInjected &&
       LIVE_VACCINE_IDS.includes(vaccineId)
     ) {
       limits.push(addDays(recordDate, 28));
     }
-    if (vaccineId === vaccine.id && doseIndex === dose.index - 1) {
+    if (vaccineId === vaccine.id && doseIndex < dose.index) {
       limits.push(addDays(recordDate, dose.minIntervalDays ?? 28));
     }
     if (
@@ -77,14 +78,15 @@ function isAllowedOn(
   return limits.every(limit => date >= limit);
 }
 
-function followsRecordedDose(
+function areEarlierDosesRecorded(
   { vaccine, dose }: ScheduledDose,
   records: VaccinationRecord[],
 ) {
-  return records.some(
-    ({ vaccineId, doseIndex }) =>
-      vaccineId === vaccine.id && doseIndex === dose.index - 1,
+  const earlierRecords = records.filter(
+    ({ vaccineId, doseIndex = 0 }) =>
+      vaccineId === vaccine.id && doseIndex < dose.index,
   );
+  return earlierRecords.length === dose.index - 1;
 }
 
 describe('for any records and age', () => {
@@ -97,14 +99,16 @@ describe('for any records and age', () => {
   test('the day before the earliest date of a next dose breaks a limit', () => {
     expectNoDose(
       (dose, records) =>
-        (dose.dose.index === 1 || followsRecordedDose(dose, records)) &&
+        areEarlierDosesRecorded(dose, records) &&
         isAllowedOn(addDays(dose.earliest.date, -1), dose, records),
     );
   });
 
-  test('the target date meets every limit', () => {
+  test('a target date on or after the last record meets every limit', () => {
     expectNoDose(
-      (dose, records) => !isAllowedOn(dose.targetDate, dose, records),
+      (dose, records) =>
+        records.every(({ date }) => date <= dose.targetDate) &&
+        !isAllowedOn(dose.targetDate, dose, records),
     );
   });
 
@@ -119,7 +123,7 @@ describe('for any records and age', () => {
     );
   });
 
-  test('a dose without catch-up is never urged past its last day', () => {
+  test('a dose without catch-up is never remindable past its last day', () => {
     expectNoDose(
       ({ vaccine, canBeUrged, targetDate, window }, _records, today) => {
         const { maxDate = '9999-12-31' } = window;

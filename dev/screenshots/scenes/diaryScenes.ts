@@ -73,7 +73,7 @@ export const DIARY_SCENES: Scene[] = [
       await openDiary(context);
       await context.pressControl(
         'button',
-        context.t('diary.photos.open', { position: 2, total: 2 }),
+        context.t('diary.photos.open', { photoNumber: 2, photoCount: 2 }),
       );
     },
   },

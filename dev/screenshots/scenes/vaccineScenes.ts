@@ -3,8 +3,7 @@ import type { VaccineSection } from '../../../src/types/navigation';
 import type { PreviewQuery } from '../../preview/previewParameters';
 import type { Scene, SceneContext } from '../scene';
 import { buildListStateScenes } from './listStateScenes';
-
-type Step = (context: SceneContext) => Promise<void>;
+import { buildScene, pressButton, scrollBy, type Step } from './sceneSteps';
 
 const FAMILY: PreviewQuery = { scenario: 'family' };
 const PREGNANCY: PreviewQuery = { scenario: 'pregnancy' };
@@ -12,32 +11,14 @@ const PREGNANCY: PreviewQuery = { scenario: 'pregnancy' };
 const FIVE_IN_ONE = /^(5-in-1|五種混合)/;
 const ROTAVIRUS = /^(Rotavirus|ロタウイルス)/;
 
-function buildScene(name: string, query: PreviewQuery, steps: Step[]): Scene {
-  return {
-    name: `vaccines-${name}`,
-    query,
-    async prepareScreen(context) {
-      for (const runStep of steps) {
-        await runStep(context);
-      }
-    },
-  };
-}
-
-function pressButton(getName: (t: SceneContext['t']) => string | RegExp): Step {
-  return ({ pressControl, t }) => pressControl('button', getName(t));
-}
-
-function scrollBy(distance: number): Step {
-  return ({ scrollContent }) => scrollContent(distance);
-}
-
 function pickDateFromToday(dayCount: number): Step {
   return ({ pickDate, t, today }) =>
     pickDate(`${t('vaccines.editor.date')}:`, addDays(today, dayCount));
 }
 
-function openSection(section: VaccineSection): Step {
+function openSection(
+  section: VaccineSection,
+): (context: SceneContext) => Promise<void> {
   return async ({ pressControl, t }) => {
     await pressControl('tab', t('common.tabs.Vaccines'));
     await pressControl('tab', t(`vaccines.sections.${section}`));
@@ -88,63 +69,85 @@ async function showComingUp({
 export const VACCINE_SCENES: Scene[] = [
   ...buildListStateScenes('vaccines', 'vaccines', openRoutine),
   ...buildListStateScenes('vaccines-checkups', 'checkups', openCheckups),
-  buildScene('list-scrolled', FAMILY, [openRoutine, scrollBy(2000)]),
-  buildScene('voluntary', FAMILY, [openVoluntary, scrollBy(2000)]),
-  buildScene('alternatives', FAMILY, [addChild(3)]),
-  buildScene('overdue', FAMILY, [addToddler]),
-  buildScene('period-ended', FAMILY, [addToddler, scrollBy(2000)]),
-  buildScene('live-interval', FAMILY, [
+  buildScene('vaccines-list-scrolled', FAMILY, [openRoutine, scrollBy(2000)]),
+  buildScene('vaccines-voluntary', FAMILY, [openVoluntary, scrollBy(2000)]),
+  buildScene('vaccines-alternatives', FAMILY, [addChild(3)]),
+  buildScene('vaccines-overdue', FAMILY, [addToddler]),
+  buildScene('vaccines-period-ended', FAMILY, [addToddler, scrollBy(2000)]),
+  buildScene('vaccines-live-interval', FAMILY, [
     addToddler,
     pressButton(t => `${t('vaccines.recordDate')}: BCG`),
     pressSave,
     pressButton(() => /^(Chickenpox|水痘)/),
     scrollBy(200),
   ]),
-  buildScene('catalogue', PREGNANCY, [openRoutine]),
-  buildScene('catalogue-checkups', PREGNANCY, [openCheckups]),
-  buildScene('catalogue-detail', PREGNANCY, [
+  buildScene('vaccines-earlier-dose-unrecorded', FAMILY, [
+    addToddler,
+    openVisit,
+    selectThirdDoses,
+    pressButton(t => t('vaccines.visit.save', { count: 2 })),
+    openDetail,
+    scrollBy(400),
+  ]),
+  buildScene('vaccines-no-child', PREGNANCY, [openRoutine]),
+  buildScene('vaccines-no-child-checkups', PREGNANCY, [openCheckups]),
+  buildScene('vaccines-no-child-detail', PREGNANCY, [
     openRoutine,
     pressButton(() => ROTAVIRUS),
   ]),
-  buildScene('detail', FAMILY, [openRoutine, openDetail]),
-  buildScene('detail-scrolled', FAMILY, [
+  buildScene('vaccines-detail', FAMILY, [openRoutine, openDetail]),
+  buildScene('vaccines-detail-scrolled', FAMILY, [
     openRoutine,
     openDetail,
     scrollBy(2000),
   ]),
-  buildScene('detail-not-needed', FAMILY, [
+  buildScene('vaccines-detail-not-needed', FAMILY, [
     openRoutine,
     openDetail,
     pressButton(t => t('vaccines.detail.markNotNeeded')),
   ]),
-  buildScene('editor', FAMILY, [openRoutine, pressRecordDate]),
-  buildScene('editor-too-early', FAMILY, [
+  buildScene('vaccines-editor', FAMILY, [openRoutine, pressRecordDate]),
+  buildScene('vaccines-editor-too-early', FAMILY, [
     openRoutine,
     pressRecordDate,
     pickDateFromToday(-28),
     pressSave,
   ]),
-  buildScene('editor-delete', FAMILY, [
+  buildScene('vaccines-editor-delete', FAMILY, [
     openRoutine,
     openHistory,
     pressButton(() => ROTAVIRUS),
     pressButton(t => t('vaccines.editor.remove.action')),
   ]),
-  buildScene('editor-other-invalid', FAMILY, [
+  buildScene('vaccines-editor-other-invalid', FAMILY, [
     openVoluntary,
     pressButton(t => t('vaccines.other.add')),
     pressSave,
   ]),
-  buildScene('visit', FAMILY, [openRoutine, openVisit, selectThirdDoses]),
-  buildScene('visit-invalid', FAMILY, [openRoutine, openVisit, pressSave]),
-  buildScene('history', FAMILY, [openRoutine, openHistory]),
-  buildScene('history-empty', FAMILY, [addToddler, openHistory]),
-  buildScene('checkup-editor', FAMILY, [openCheckups, pressRecordDate]),
-  buildScene('checkup-offer', FAMILY, [
+  buildScene('vaccines-visit', FAMILY, [
+    openRoutine,
+    openVisit,
+    selectThirdDoses,
+  ]),
+  buildScene('vaccines-visit-invalid', FAMILY, [
+    openRoutine,
+    openVisit,
+    pressSave,
+  ]),
+  buildScene('vaccines-history', FAMILY, [openRoutine, openHistory]),
+  buildScene('vaccines-history-empty', FAMILY, [addToddler, openHistory]),
+  buildScene('vaccines-checkup-editor', FAMILY, [
+    openCheckups,
+    pressRecordDate,
+  ]),
+  buildScene('vaccines-checkup-offer', FAMILY, [
     openCheckups,
     pressRecordDate,
     pressSave,
   ]),
-  buildScene('coming-up', FAMILY, [showComingUp]),
-  buildScene('coming-up-older-doses', FAMILY, [addToddler, showComingUp]),
+  buildScene('vaccines-coming-up', FAMILY, [showComingUp]),
+  buildScene('vaccines-coming-up-older-doses', FAMILY, [
+    addToddler,
+    showComingUp,
+  ]),
 ];

@@ -8,12 +8,9 @@ export type DoseReference = Required<
   Pick<VaccinationRecord, 'vaccineId' | 'doseIndex' | 'vaccineName'>
 >;
 
-type CatalogueDose = Pick<ScheduledDose, 'vaccine' | 'dose'>;
+type VaccineDose = Pick<ScheduledDose, 'vaccine' | 'dose'>;
 
-export function toDoseReference({
-  vaccine,
-  dose,
-}: CatalogueDose): DoseReference {
+export function toDoseReference({ vaccine, dose }: VaccineDose): DoseReference {
   return {
     vaccineId: vaccine.id,
     doseIndex: dose.index,
@@ -23,7 +20,7 @@ export function toDoseReference({
 
 export function includesDose(
   references: readonly DoseReference[],
-  { vaccine, dose }: CatalogueDose,
+  { vaccine, dose }: VaccineDose,
 ): boolean {
   return references.some(
     ({ vaccineId, doseIndex }) =>
@@ -34,7 +31,7 @@ export function includesDose(
 /** A visit has one dose of a vaccine at most, so `dose` replaces any other of its vaccine or group. */
 export function toggleVisitDose(
   selection: readonly DoseReference[],
-  dose: CatalogueDose,
+  dose: VaccineDose,
   vaccines: readonly Vaccine[],
 ): DoseReference[] {
   const group = getAlternativeGroup(dose.vaccine, vaccines);

@@ -8,6 +8,7 @@ import { isInSeason } from './season';
 /** A dose's state, refined by what the parent can do about it today. */
 export type DoseStatus =
   | 'done'
+  | 'unrecorded'
   | 'periodEnded'
   | 'upcoming'
   | 'overdue'
@@ -20,6 +21,9 @@ export function getDoseStatus(
   dose: ScheduledDose,
   today: CalendarDate,
 ): DoseStatus {
+  if (dose.isPresumedGiven) {
+    return 'unrecorded';
+  }
   if (dose.hasPeriodEnded) {
     return 'periodEnded';
   }
@@ -39,18 +43,30 @@ export function getDoseStatus(
 export function isDueNow(dose: ScheduledDose, today: CalendarDate): boolean {
   return (
     !dose.record &&
+    !dose.isPresumedGiven &&
     !dose.hasPeriodEnded &&
+    dose.earliest.date <= today &&
     dose.targetDate <= today &&
     isInSeason(dose.vaccine, today)
   );
 }
 
-/** Returns the dose after the last recorded one; after the final dose, the first that lacks a record. */
+/** True when an interval ends only after the dose's last day. */
+export function isDelayedPastDeadline({
+  earliest,
+  window: { maxDate },
+}: ScheduledDose): boolean {
+  return maxDate !== undefined && earliest.date > maxDate;
+}
+
+/** Returns the next dose to give; once all were given, the first that lacks a record. */
 export function getNextDose({
   doses,
 }: ScheduledVaccine): ScheduledDose | undefined {
-  const lastRecordedIndex = doses.map(({ state }) => state).lastIndexOf('done');
-  return doses[lastRecordedIndex + 1] ?? doses.find(dose => !dose.record);
+  const unrecordedDoses = doses.filter(dose => !dose.record);
+  return (
+    unrecordedDoses.find(dose => !dose.isPresumedGiven) ?? unrecordedDoses[0]
+  );
 }
 
 export interface RoutineProgress {
@@ -91,13 +107,13 @@ function getUrgencyKey(
   if (!nextDose) {
     return '3';
   }
-  if (nextDose.hasPeriodEnded) {
+  if (nextDose.hasPeriodEnded || nextDose.isPresumedGiven) {
     return '2';
   }
   return `${isDueNow(nextDose, today) ? 0 : 1} ${nextDose.targetDate}`;
 }
 
-/** Due now, then ahead, each by date; then ended, completed and not needed. */
+/** Due now, then ahead, each by date; then ended or lacking a record, completed and not needed. */
 export function sortByUrgency(
   schedule: readonly ScheduledVaccine[],
   today: CalendarDate,

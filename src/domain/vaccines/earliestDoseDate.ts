@@ -6,7 +6,7 @@ import { getDoseAges } from './doseState';
 
 const LIVE_VACCINE_INTERVAL_DAYS = 28;
 
-/** One child's records, with the catalogue that they refer to. */
+/** One child's records, with the vaccines that they refer to. */
 export interface VaccinationContext {
   birthDate: CalendarDate;
   records: readonly VaccinationRecord[];
@@ -57,24 +57,22 @@ function getDoseIntervalLimits(
   dose: Dose,
   records: readonly VaccinationRecord[],
 ): IntervalLimit[] {
-  const series = vaccine.doses.filter(other => other.index <= dose.index);
-  return series.slice(0, -1).flatMap((earlierDose, position) => {
+  const earlierDoses = vaccine.doses.filter(other => other.index < dose.index);
+  return earlierDoses.flatMap((earlierDose, index) => {
     const record = findDoseRecord(records, vaccine, earlierDose);
     if (!record) {
       return [];
     }
-    const laterDoses = series.slice(position + 1);
-    const isLatestRecord = laterDoses
-      .slice(0, -1)
-      .every(laterDose => !findDoseRecord(records, vaccine, laterDose));
-    // The intervals of unrecorded doses in between add up.
-    const daysAfterLatest = laterDoses.reduce(
-      (sum, laterDose) => sum + getMinIntervalDays(vaccine, laterDose),
+    const unrecordedDosesBetween = earlierDoses
+      .slice(index + 1)
+      .filter(other => !findDoseRecord(records, vaccine, other));
+    const summedDays = [...unrecordedDosesBetween, dose].reduce(
+      (sum, other) => sum + getMinIntervalDays(vaccine, other),
       0,
     );
     const intervalDays = Math.max(
-      isLatestRecord ? daysAfterLatest : 0,
-      position === 0 ? (dose.minDaysAfterFirstDose ?? 0) : 0,
+      summedDays,
+      index === 0 ? (dose.minDaysAfterFirstDose ?? 0) : 0,
     );
     return intervalDays > 0
       ? [buildIntervalLimit('doseInterval', record, intervalDays)]
@@ -84,23 +82,27 @@ function getDoseIntervalLimits(
 
 function getLiveVaccineLimits(
   vaccine: Vaccine,
+  dose: Dose,
   { records, vaccines }: VaccinationContext,
   givenDate: CalendarDate | undefined,
 ): IntervalLimit[] {
   if (!vaccine.isLiveInjected) {
     return [];
   }
-  const otherLiveVaccines = vaccines.filter(
-    other => other.isLiveInjected && other.id !== vaccine.id,
-  );
+  const liveVaccines = vaccines.filter(other => other.isLiveInjected);
+  const ownRecord = findDoseRecord(records, vaccine, dose);
   return records
-    .filter(record =>
-      otherLiveVaccines.some(({ id }) => id === record.vaccineId),
+    .filter(
+      record =>
+        record !== ownRecord &&
+        liveVaccines.some(({ id }) => id === record.vaccineId) &&
+        (givenDate === undefined || record.date < givenDate),
     )
-    .filter(record => givenDate === undefined || record.date < givenDate)
     .map(record =>
       buildIntervalLimit(
-        'liveVaccineInterval',
+        record.vaccineId === vaccine.id
+          ? 'doseInterval'
+          : 'liveVaccineInterval',
         record,
         LIVE_VACCINE_INTERVAL_DAYS,
       ),
@@ -127,7 +129,7 @@ export function getEarliestDoseDate(
   };
   return [
     ...getDoseIntervalLimits(vaccine, dose, records),
-    ...getLiveVaccineLimits(vaccine, context, givenDate),
+    ...getLiveVaccineLimits(vaccine, dose, context, givenDate),
   ].reduce<EarliestDoseDate>(
     (latest, limit) => (limit.date > latest.date ? limit : latest),
     minimumAge,

@@ -1,7 +1,7 @@
 // The feed counts ages in days. These functions restore the weeks and months in
 // which a schedule is published, for display only: no date is derived from them.
 
-const AVERAGE_MONTH_DAYS = 365.25 / 12;
+import { AVERAGE_MONTH_DAYS } from '../age';
 
 /** The most by which whole calendar months differ from as many average months. */
 const MONTH_TOLERANCE_DAYS = 3;

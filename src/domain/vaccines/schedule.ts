@@ -36,6 +36,8 @@ export interface ScheduledDose {
   earliest: EarliestDoseDate;
   /** The date that reminders count from: the recommended date, or the first safe date after it. */
   targetDate: CalendarDate;
+  /** The dose has no record, but a later dose of its series has one. */
+  isPresumedGiven: boolean;
   /** The vaccine allows no catch-up, and it is too late for this dose or an earlier one. */
   hasPeriodEnded: boolean;
   /** When false, the dose gets no reminder and is never counted as due. */
@@ -64,37 +66,50 @@ function getLaterDate(first: CalendarDate, second: CalendarDate): CalendarDate {
   return first > second ? first : second;
 }
 
+/** True when `earliest` counts from another vaccine that was given after the dose's last day. */
+function wasOverdueAtLiveVaccine({
+  window: { maxDate },
+  earliest,
+}: Pick<ScheduledDose, 'window' | 'earliest'>): boolean {
+  return (
+    earliest.reason === 'liveVaccineInterval' &&
+    maxDate !== undefined &&
+    earliest.record.date > maxDate
+  );
+}
+
 /** A series starts in its season, and a postponed dose postpones the next one. */
 function getTargetDate(
   vaccine: Vaccine,
   dose: Dose,
-  safeDate: CalendarDate,
+  ownDate: CalendarDate,
   previous: ScheduledDose | undefined,
 ): CalendarDate {
   if (!previous) {
-    return getNextSeasonDate(vaccine, safeDate);
+    return getNextSeasonDate(vaccine, ownDate);
   }
   const previousDate = previous.record?.date ?? previous.targetDate;
   return getLaterDate(
-    safeDate,
+    ownDate,
     addDays(previousDate, getMinIntervalDays(vaccine, dose)),
   );
 }
 
-/** True when the dose is unrecorded and may no longer be given on `date`. */
+/** True when the dose was not given and may no longer be given on `date`. */
 function isClosedOn(
-  {
-    vaccine,
-    record,
-    window,
-  }: Pick<ScheduledDose, 'vaccine' | 'record' | 'window'>,
+  dose: Pick<
+    ScheduledDose,
+    'vaccine' | 'record' | 'isPresumedGiven' | 'window'
+  >,
   date: CalendarDate,
 ): boolean {
+  const { maxDate } = dose.window;
   return (
-    vaccine.allowsCatchUp === false &&
-    !record &&
-    window.maxDate !== undefined &&
-    date > window.maxDate
+    dose.vaccine.allowsCatchUp === false &&
+    !dose.record &&
+    !dose.isPresumedGiven &&
+    maxDate !== undefined &&
+    date > maxDate
   );
 }
 
@@ -106,22 +121,39 @@ function scheduleDoses(
 ): ScheduledDose[] {
   const { birthDate, records } = context;
   const ageDays = countDaysBetween(birthDate, today);
+  const recordedDoses = vaccine.doses.filter(dose =>
+    findDoseRecord(records, vaccine, dose),
+  );
   const scheduledDoses: ScheduledDose[] = [];
 
   for (const dose of vaccine.doses) {
     const record = findDoseRecord(records, vaccine, dose);
+    const isGiven = recordedDoses.some(({ index }) => index >= dose.index);
+    const isPresumedGiven = isGiven && !record;
     const window = getDoseWindow(dose, birthDate);
     const earliest = getEarliestDoseDate(vaccine, dose, context);
-    const current = { vaccine, dose, record, window, earliest };
+    const current = {
+      vaccine,
+      dose,
+      record,
+      isPresumedGiven,
+      window,
+      earliest,
+    };
+    // Otherwise, recording MR at five years would schedule reminders for BCG.
+    const keepsPastDate =
+      recordedDoses.length === 0 && wasOverdueAtLiveVaccine(current);
     const targetDate = getTargetDate(
       vaccine,
       dose,
-      getLaterDate(window.recommendedDate, earliest.date),
+      keepsPastDate
+        ? window.recommendedDate
+        : getLaterDate(window.recommendedDate, earliest.date),
       scheduledDoses[scheduledDoses.length - 1],
     );
     const hasPeriodEnded =
       isClosedOn(current, getLaterDate(today, earliest.date)) ||
-      (!record && scheduledDoses.some(earlier => earlier.hasPeriodEnded));
+      scheduledDoses.some(earlier => earlier.hasPeriodEnded);
     // Reminders are scheduled ahead, so the period must also be open on `targetDate`.
     const isOpenOnTargetDate = [...scheduledDoses, current].every(
       other => !isClosedOn(other, targetDate),
@@ -135,7 +167,8 @@ function scheduleDoses(
       ),
       targetDate,
       hasPeriodEnded,
-      canBeUrged: isCounted && !record && !hasPeriodEnded && isOpenOnTargetDate,
+      canBeUrged:
+        isCounted && !isGiven && !hasPeriodEnded && isOpenOnTargetDate,
     });
   }
   return scheduledDoses;

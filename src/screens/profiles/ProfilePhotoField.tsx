@@ -9,11 +9,7 @@ import type { PhotoImport } from '../../hooks/usePhotoImport';
 import type { PhotoSource } from '../../ports/photos';
 import { SPACING } from '../../theme/metrics';
 import type { ChildProfile } from '../../types/records';
-
-const SOURCE_BUTTONS = [
-  { source: 'camera', icon: 'camera-outline' },
-  { source: 'library', icon: 'image-multiple-outline' },
-] as const;
+import { PHOTO_SOURCE_BUTTONS } from '../shared/photoSourceButtons';
 
 interface ProfilePhotoFieldProps extends Pick<ChildProfile, 'kind' | 'avatar'> {
   photoImport: PhotoImport;
@@ -45,7 +41,7 @@ export function ProfilePhotoField({
           size={96}
         />
         <View style={styles.buttons}>
-          {SOURCE_BUTTONS.map(({ source, icon }) => (
+          {PHOTO_SOURCE_BUTTONS.map(({ source, icon }) => (
             <Button
               key={source}
               variant="secondary"

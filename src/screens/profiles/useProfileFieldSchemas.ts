@@ -7,14 +7,17 @@ import {
   getFirstRecordDate,
   MAX_NAME_LENGTH,
 } from '../../domain/profiles';
-import { countCharacters } from '../../domain/text';
 import { useFormatters } from '../../i18n/LocaleProvider';
 import { useAppSelector } from '../../store/hooks';
 import { selectRecords } from '../../store/selectors/recordSelectors';
 import { selectToday } from '../../store/slices/clockSlice';
 import type { CalendarDate } from '../../types/common';
 import type { ChildProfile } from '../../types/records';
-import { buildTextSchema } from '../shared/fieldSchemas';
+import {
+  buildMaxLengthSchema,
+  buildTextSchema,
+  useDateRangeSchema,
+} from '../shared/fieldSchemas';
 
 type ProfileFieldSchemas = Record<
   'name' | 'birthDate' | 'dueDate',
@@ -29,19 +32,14 @@ export function useProfileFieldSchemas(
   const { formatDate } = useFormatters();
   const today = useAppSelector(selectToday);
   const records = useAppSelector(selectRecords);
-
-  function getNameError(name: string): string | undefined {
-    if (name === '') {
-      return t('profiles.errors.nameMissing');
-    }
-    return countCharacters(name) > MAX_NAME_LENGTH
-      ? t('profiles.errors.nameTooLong', { maxLength: MAX_NAME_LENGTH })
-      : undefined;
-  }
+  const dueDateSchema = useDateRangeSchema(
+    getDueDateRange(today),
+    savedProfile?.dueDate,
+  );
 
   function getBirthDateError(date: CalendarDate): string | undefined {
     if (date === '') {
-      return t('profiles.errors.dateMissing');
+      return t('common.dateErrors.missing');
     }
     if (savedProfile?.kind === 'child' && date === savedProfile.birthDate) {
       return undefined;
@@ -63,22 +61,12 @@ export function useProfileFieldSchemas(
       : undefined;
   }
 
-  function getDueDateError(date: CalendarDate): string | undefined {
-    if (date === '') {
-      return t('profiles.errors.dateMissing');
-    }
-    const { from, to } = getDueDateRange(today);
-    return date !== savedProfile?.dueDate && (date < from || date > to)
-      ? t('profiles.errors.dueDateOutOfRange', {
-          from: formatDate(from, 'full'),
-          to: formatDate(to, 'full'),
-        })
-      : undefined;
-  }
-
   return {
-    name: buildTextSchema(getNameError),
+    name: buildMaxLengthSchema(t, MAX_NAME_LENGTH).min(
+      1,
+      t('profiles.errors.nameMissing'),
+    ),
     birthDate: buildTextSchema(getBirthDateError),
-    dueDate: buildTextSchema(getDueDateError),
+    dueDate: dueDateSchema,
   };
 }

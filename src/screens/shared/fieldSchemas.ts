@@ -1,11 +1,16 @@
 import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
+import type { DateRange } from '../../domain/calendarDate';
 import {
   MEASUREMENT_RANGES,
   parseMeasurement,
   type MeasurementKind,
 } from '../../domain/measurements';
+import { countCharacters } from '../../domain/text';
+import { useFormatters } from '../../i18n/LocaleProvider';
+import type { CalendarDate } from '../../types/common';
 
 /** Builds the schema of an optional height or weight field. */
 export function buildMeasurementSchema(
@@ -38,6 +43,37 @@ export function buildTextSchema(
         context.addIssue(message);
       }
     });
+}
+
+export function buildMaxLengthSchema(
+  t: TFunction,
+  maxLength: number,
+): z.ZodString {
+  return buildTextSchema(text =>
+    countCharacters(text) > maxLength
+      ? t('common.textTooLong', { maxLength })
+      : undefined,
+  );
+}
+
+/** An unchanged `savedDate` is accepted outside the range too. */
+export function useDateRangeSchema(
+  { from, to }: DateRange,
+  savedDate: CalendarDate | undefined,
+): z.ZodString {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  return buildTextSchema(date => {
+    if (date === '') {
+      return t('common.dateErrors.missing');
+    }
+    return date !== savedDate && (date < from || date > to)
+      ? t('common.dateErrors.outOfRange', {
+          from: formatDate(from, 'full'),
+          to: formatDate(to, 'full'),
+        })
+      : undefined;
+  });
 }
 
 /** A form holds null for "not set", because it cannot hold undefined; a record omits the field. */

@@ -26,7 +26,7 @@ function Description({ checkup }: { checkup: Checkup }): ReactElement {
 }
 
 /** A checkup as a family without a child sees it. */
-export function CatalogueCheckupCard({
+export function CheckupOverviewCard({
   checkup,
 }: {
   checkup: Checkup;

@@ -6,7 +6,7 @@ import { sortBy } from '../../domain/collections';
 import type { ChildSchedule } from '../../domain/dueNotices';
 import { useAppSelector } from '../../store/hooks';
 import { selectLocalizedCheckups } from '../../store/selectors/vaccineSelectors';
-import { CatalogueCheckupCard, CheckupCard } from './CheckupCard';
+import { CheckupOverviewCard, CheckupCard } from './CheckupCard';
 import { DoctorNote } from './DoctorNote';
 
 export function CheckupList({
@@ -36,7 +36,7 @@ export function CheckupList({
             />
           ))
         : sortBy(checkups, checkup => checkup.ageMonths).map(checkup => (
-            <CatalogueCheckupCard key={checkup.id} checkup={checkup} />
+            <CheckupOverviewCard key={checkup.id} checkup={checkup} />
           ))}
       <DoctorNote />
     </>

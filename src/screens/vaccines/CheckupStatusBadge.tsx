@@ -9,8 +9,8 @@ const CHECKUP_STATUS_STYLES = {
   done: STATUS_STYLES.done,
   upcoming: STATUS_STYLES.upcoming,
   now: STATUS_STYLES.due,
-  unrecorded: { tone: 'neutral' },
-} as const;
+  unrecorded: STATUS_STYLES.unrecorded,
+};
 
 export function CheckupStatusBadge({
   status,

@@ -55,7 +55,7 @@ function DoseRow({ doseIndex, status, children }: DoseRowProps): ReactElement {
 }
 
 /** A dose with the ages that apply to every child. */
-export function CatalogueDoseRow({ dose }: { dose: Dose }): ReactElement {
+export function DoseOverviewRow({ dose }: { dose: Dose }): ReactElement {
   const { formatUsualAge, formatAgeLimit } = useAgeTexts();
   return (
     <DoseRow doseIndex={dose.index}>

@@ -24,6 +24,7 @@ export const STATUS_STYLES: Record<
   beforeTargetDate: { tone: 'info' },
   outOfSeason: { tone: 'info' },
   upcoming: { tone: 'info' },
+  unrecorded: { tone: 'neutral' },
   periodEnded: { tone: 'neutral' },
   notNeeded: { tone: 'neutral' },
 };

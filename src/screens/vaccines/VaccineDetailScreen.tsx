@@ -18,7 +18,7 @@ import type { Vaccine } from '../../types/feed';
 import type { ScreenProps } from '../../types/navigation';
 import { ChildDoses } from './ChildDoses';
 import { DoctorNote } from './DoctorNote';
-import { CatalogueDoseRow } from './DoseRow';
+import { DoseOverviewRow } from './DoseRow';
 import { VACCINE_ART } from './vaccineArt';
 
 function Doses({ vaccine }: { vaccine: Vaccine }): ReactElement {
@@ -44,7 +44,7 @@ function Doses({ vaccine }: { vaccine: Vaccine }): ReactElement {
       )}
       <ListGroup>
         {vaccine.doses.map(dose => (
-          <CatalogueDoseRow key={dose.index} dose={dose} />
+          <DoseOverviewRow key={dose.index} dose={dose} />
         ))}
       </ListGroup>
       <DoctorNote />

@@ -8,9 +8,9 @@ import { useAppSelector } from '../../store/hooks';
 import { selectLocalizedVaccines } from '../../store/selectors/vaccineSelectors';
 import { selectToday } from '../../store/slices/clockSlice';
 import type { VaccineCategory } from '../../types/feed';
-import { CatalogueCard } from './CatalogueCard';
 import { DoctorNote } from './DoctorNote';
 import { VaccineCard } from './VaccineCard';
+import { VaccineOverviewCard } from './VaccineOverviewCard';
 
 interface VaccineListProps {
   category: VaccineCategory;
@@ -49,7 +49,7 @@ export function VaccineList({
               />
             ))
         : vaccines.map(vaccine => (
-            <CatalogueCard key={vaccine.id} vaccine={vaccine} />
+            <VaccineOverviewCard key={vaccine.id} vaccine={vaccine} />
           ))}
       <DoctorNote />
     </>

@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { getDoseStatus } from '../../domain/vaccines/doseStatus';
+import {
+  getDoseStatus,
+  isDelayedPastDeadline,
+} from '../../domain/vaccines/doseStatus';
 import type { EarliestDoseDate } from '../../domain/vaccines/earliestDoseDate';
 import type { ScheduledDose } from '../../domain/vaccines/schedule';
 import { useFormatters } from '../../i18n/LocaleProvider';
@@ -28,7 +31,7 @@ interface DoseTexts {
   /** "5-in-1, dose 3", or "BCG" for a vaccine with one dose. */
   formatDoseTitle(dose: NamedDose): string;
   formatReason(earliest: EarliestDoseDate): string;
-  /** "Until 10 Dec"; absent without a last day, and once it has passed. */
+  /** "Until 10 Dec"; absent when no last day applies any more. */
   formatDeadline(dose: ScheduledDose): string | undefined;
   describeDose(dose: ScheduledDose): DoseDescription;
 }
@@ -81,10 +84,11 @@ export function useDoseTexts(): DoseTexts {
 
   function formatDeadline({
     state,
+    isPresumedGiven,
     hasPeriodEnded,
     window,
   }: ScheduledDose): string | undefined {
-    return state === 'overdue' || hasPeriodEnded
+    return state === 'overdue' || isPresumedGiven || hasPeriodEnded
       ? undefined
       : formatTiming('until', window.maxDate);
   }
@@ -101,6 +105,10 @@ export function useDoseTexts(): DoseTexts {
     switch (getDoseStatus(dose, today)) {
       case 'done':
         return { timing: formatTiming('given', record?.date) };
+      case 'unrecorded':
+        return {
+          advice: t('vaccines.advice.unrecorded', { index: dose.dose.index }),
+        };
       case 'periodEnded':
         return { advice: t('vaccines.advice.periodEnded') };
       case 'upcoming':
@@ -115,7 +123,14 @@ export function useDoseTexts(): DoseTexts {
               advice: t('vaccines.advice.overdue'),
             };
       case 'beforeEarliestDate':
-        return restriction;
+        return isDelayedPastDeadline(dose)
+          ? {
+              ...restriction,
+              advice: t('vaccines.advice.pastDeadline', {
+                reason: restriction.advice,
+              }),
+            }
+          : restriction;
       case 'outOfSeason': {
         const months = vaccine.seasonMonths
           ?.map(formatMonthName)

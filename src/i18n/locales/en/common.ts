@@ -120,7 +120,10 @@ export const common = {
     calendar: 'Calendar access is off. Allow it to add this date.',
   },
   photoSources: { camera: 'Camera', library: 'Library' },
+  textTooLong: 'Use {{maxLength}} characters or fewer.',
   dateErrors: {
+    missing: 'Choose a date.',
+    outOfRange: 'Choose a date between {{from}} and {{to}}.',
     beforeBirth: 'The date can’t be before the birth date, {{date}}.',
     inFuture: 'The date can’t be in the future.',
   },

@@ -46,20 +46,18 @@ export const diary = {
   },
   errors: {
     emptyEntry: 'Write something, or add a photo, a height or a weight.',
-    textTooLong: 'Use {{maxLength}} characters or fewer.',
-    dateOutOfRange: 'Choose a date between {{from}} and {{to}}.',
     weightMissing: 'Enter your weight.',
   },
   photos: {
     label: 'Photos ({{photoCount}} of {{maxCount}})',
-    position: 'Photo {{position}} of {{total}}',
-    open: 'View photo {{position}} of {{total}}',
-    remove: 'Remove photo {{position}}',
+    title: 'Photo {{photoNumber}} of {{photoCount}}',
+    open: 'View photo {{photoNumber}} of {{photoCount}}',
+    remove: 'Remove photo {{photoNumber}}',
     importing: 'Adding photos',
   },
   graph: {
     point: '{{value}} on {{date}}',
-    change: 'Change: {{change}}',
+    change: '{{change}} since last time',
     noValue: 'Not recorded',
   },
   growth: {

@@ -36,13 +36,10 @@ export const profiles = {
   },
   errors: {
     nameMissing: 'Enter a name or nickname.',
-    nameTooLong: 'Use {{maxLength}} characters or fewer.',
-    dateMissing: 'Choose a date.',
     birthDateInFuture: 'The birth date can’t be in the future.',
     birthDateTooOld: 'The birth date can’t be more than 7 years ago.',
     birthDateAfterRecord:
       'There is a record dated {{date}}, so the birth date can’t be later than that.',
-    dueDateOutOfRange: 'Choose a date between {{from}} and {{to}}.',
   },
   remove: {
     child: {

@@ -30,6 +30,7 @@ export const vaccines = {
   },
   statuses: {
     done: 'Done',
+    unrecorded: 'Not recorded',
     periodEnded: 'Period ended',
     upcoming: 'Upcoming',
     overdue: 'Overdue',
@@ -48,7 +49,8 @@ export const vaccines = {
     until: 'Until {{date}}',
   },
   advice: {
-    minimumAge: 'That is when your child reaches the minimum age.',
+    minimumAge:
+      'Enaga counts the minimum age in days. Your clinic’s date can be up to 3 days earlier.',
     doseInterval_one: 'Wait {{count}} day after dose {{index}}.',
     doseInterval_other: 'Wait {{count}} days after dose {{index}}.',
     liveVaccineInterval:
@@ -56,7 +58,11 @@ export const vaccines = {
     periodEnded:
       'The period for this vaccine has ended. Please ask your doctor.',
     overdue: 'Ask your doctor about catching up.',
-    season: 'Offered in {{months}}.',
+    pastDeadline:
+      '{{reason}} That is past the usual age limit, so ask your doctor.',
+    unrecorded:
+      'Add the date of dose {{index}}, or ask your doctor if it was missed.',
+    season: 'Usually given in {{months}}. At other times, ask your doctor.',
     alternatives: 'Either this or {{names}}, not both.',
     unusedAlternative:
       '{{name}} has started an alternative to this vaccine, so it isn’t needed.',
@@ -91,6 +97,7 @@ export const vaccines = {
     title: 'Record vaccination',
     editTitle: 'Edit record',
     name: 'Vaccine name',
+    nameMissing: 'Enter the vaccine’s name.',
     namePlaceholder: 'For example, hepatitis A',
     date: 'Date',
     note: 'Note',
@@ -105,10 +112,6 @@ export const vaccines = {
       action: 'Delete record',
       title: 'Delete this record?',
       message: '{{title}} on {{date}} will be removed from the history.',
-    },
-    errors: {
-      nameMissing: 'Enter the vaccine’s name.',
-      tooLong: 'Use {{maxLength}} characters or fewer.',
     },
   },
   visit: {

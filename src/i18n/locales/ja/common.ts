@@ -111,8 +111,11 @@ export const common = {
     calendar: '予定を追加するには、カレンダーへのアクセスを許可してください。',
   },
   photoSources: { camera: 'カメラ', library: 'アルバム' },
+  textTooLong: '{{maxLength}}文字以内で入力してください。',
   dateErrors: {
-    beforeBirth: '生年月日（{{date}}）以降の日付を選んでください。',
+    missing: '日付を選んでください。',
+    outOfRange: '{{from}}から{{to}}までの日付を選んでください。',
+    beforeBirth: '誕生日（{{date}}）以降の日付を選んでください。',
     inFuture: '未来の日付は選べません。',
   },
   measurementErrors: {

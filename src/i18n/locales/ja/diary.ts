@@ -43,15 +43,13 @@ export const diary = {
   },
   errors: {
     emptyEntry: '文章、写真、身長・体重のどれかを入力してください。',
-    textTooLong: '{{maxLength}}文字以内で入力してください。',
-    dateOutOfRange: '{{from}}から{{to}}までの日付を選んでください。',
     weightMissing: '体重を入力してください。',
   },
   photos: {
     label: '写真（{{photoCount}}/{{maxCount}}枚）',
-    position: '写真 {{position}}/{{total}}',
-    open: '{{total}}枚中{{position}}枚目の写真を見る',
-    remove: '{{position}}枚目の写真を外す',
+    title: '写真 {{photoNumber}}/{{photoCount}}',
+    open: '{{photoCount}}枚中{{photoNumber}}枚目の写真を見る',
+    remove: '{{photoNumber}}枚目の写真を外す',
     importing: '写真を追加しています',
   },
   graph: {

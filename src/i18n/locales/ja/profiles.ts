@@ -37,13 +37,10 @@ export const profiles = {
   },
   errors: {
     nameMissing: '名前かニックネームを入力してください。',
-    nameTooLong: '{{maxLength}}文字以内で入力してください。',
-    dateMissing: '日付を選んでください。',
     birthDateInFuture: '誕生日は今日以前の日付にしてください。',
     birthDateTooOld: '誕生日は7年以内の日付にしてください。',
     birthDateAfterRecord:
       '{{date}}の記録があるため、それより後の日付にはできません。',
-    dueDateOutOfRange: '{{from}}から{{to}}までの日付を選んでください。',
   },
   remove: {
     child: {

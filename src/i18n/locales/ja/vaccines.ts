@@ -22,6 +22,7 @@ export const vaccines = {
   },
   statuses: {
     done: '接種済み',
+    unrecorded: '未記録',
     periodEnded: '期間終了',
     upcoming: 'これから',
     overdue: '期限切れ',
@@ -40,13 +41,17 @@ export const vaccines = {
     until: '期限は{{date}}',
   },
   advice: {
-    minimumAge: 'この日に対象年齢になります。',
+    minimumAge:
+      '対象年齢を日数で数えているため、医療機関の案内より最大3日遅くなることがあります。',
     doseInterval_other: '{{index}}回目の{{count}}日後から受けられます。',
     liveVaccineInterval:
       '注射の生ワクチン同士のため、同じ日に受ける場合を除き、{{name}}の{{dayCount}}日後からになります。',
     periodEnded: '接種できる期間が終わりました。医師にご相談ください。',
     overdue: 'これからの受け方は、医師にご相談ください。',
-    season: '接種シーズンは{{months}}です。',
+    pastDeadline: '{{reason}}期限を過ぎるため、医師にご相談ください。',
+    unrecorded:
+      '{{index}}回目の日付を記録しましょう。受けていない場合は、医師にご相談ください。',
+    season: '例年{{months}}に接種します。ほかの時期は医師にご相談ください。',
     alternatives: '{{names}}と、どちらか一方を受けます。',
     unusedAlternative:
       '{{name}}は別の種類で接種を始めているため、このワクチンは不要です。',
@@ -76,6 +81,7 @@ export const vaccines = {
     title: '接種を記録',
     editTitle: '記録を編集',
     name: 'ワクチン名',
+    nameMissing: 'ワクチン名を入力してください。',
     namePlaceholder: '例：A型肝炎',
     date: '受けた日',
     note: 'メモ',
@@ -90,10 +96,6 @@ export const vaccines = {
       action: '記録を削除',
       title: 'この記録を削除しますか？',
       message: '{{date}}の「{{title}}」を履歴から削除します。',
-    },
-    errors: {
-      nameMissing: 'ワクチン名を入力してください。',
-      tooLong: '{{maxLength}}文字以内で入力してください。',
     },
   },
   visit: {

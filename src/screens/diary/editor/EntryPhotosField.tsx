@@ -22,19 +22,19 @@ import { PHOTO_TILE_HEIGHT, PhotoSourceTiles } from './PhotoSourceTiles';
 import type { EntryControl } from './useEntrySchema';
 
 interface RemovePhotoButtonProps {
-  position: number;
+  photoNumber: number;
   onPress: () => void;
 }
 
 function RemovePhotoButton({
-  position,
+  photoNumber,
   onPress,
 }: RemovePhotoButtonProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
     <Touchable
-      aria-label={t('diary.photos.remove', { position })}
+      aria-label={t('diary.photos.remove', { photoNumber })}
       onPress={onPress}
       style={styles.removeTarget}
     >
@@ -85,7 +85,7 @@ export function EntryPhotosField({
             />
             {!isImporting && (
               <RemovePhotoButton
-                position={index + 1}
+                photoNumber={index + 1}
                 onPress={() => removePhoto(fileName)}
               />
             )}

@@ -22,12 +22,11 @@ import { selectRecordById } from '../../../store/selectors/recordSelectors';
 import { selectToday } from '../../../store/slices/clockSlice';
 import { savePregWeight } from '../../../store/thunks/diaryThunks';
 import { deleteRecords } from '../../../store/thunks/recordThunks';
-import type { CalendarDate } from '../../../types/common';
 import type { ScreenProps } from '../../../types/navigation';
 import type { PregWeight } from '../../../types/records';
 import {
   buildMeasurementSchema,
-  buildTextSchema,
+  useDateRangeSchema,
 } from '../../shared/fieldSchemas';
 import { UNITS } from '../measurementText';
 import { useMeasurementHint } from './useMeasurementHint';
@@ -37,7 +36,7 @@ export function PregWeightEditorScreen({
 }: ScreenProps<'PregWeightEditor'>): ReactElement {
   const { profileId, weightId } = route.params;
   const { t } = useTranslation();
-  const { formatDate, formatGestation } = useFormatters();
+  const { formatGestation } = useFormatters();
   const dispatch = useAppDispatch();
   const weights = useStateSnapshot(state =>
     selectPregnancyWeights(state, profileId),
@@ -51,26 +50,17 @@ export function PregWeightEditorScreen({
   if (!profile || !hasDueDate(profile)) {
     throw new Error(`profileId ${profileId} has no profile with a dueDate`);
   }
-  const { from, to } = getWeightDateRange(profile, useAppSelector(selectToday));
-
-  function getDateError(date: CalendarDate): string | undefined {
-    return date !== savedWeight?.date && (date < from || date > to)
-      ? t('diary.errors.dateOutOfRange', {
-          from: formatDate(from, 'full'),
-          to: formatDate(to, 'full'),
-        })
-      : undefined;
-  }
+  const dateRange = getWeightDateRange(profile, useAppSelector(selectToday));
 
   const editor = useEditor({
     schema: z.object({
-      date: buildTextSchema(getDateError),
+      date: useDateRangeSchema(dateRange, savedWeight?.date),
       weightKg: buildMeasurementSchema(t, 'motherWeightKg').pipe(
         z.number(t('diary.errors.weightMissing')),
       ),
     }),
     defaultValues: {
-      date: savedWeight?.date ?? to,
+      date: savedWeight?.date ?? dateRange.to,
       weightKg: savedWeight?.weightKg.toString() ?? '',
     },
     onSave: fields =>
@@ -107,8 +97,8 @@ export function PregWeightEditorScreen({
         control={control}
         name="date"
         label={t('diary.date')}
-        minimumDate={from}
-        maximumDate={to}
+        minimumDate={dateRange.from}
+        maximumDate={dateRange.to}
         suffix={formatGestation(getGestation(profile.dueDate, date))}
       />
       <TextField

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
 import { hasEntryContent, MAX_ENTRY_TEXT_LENGTH } from '../../../domain/diary';
-import { countCharacters } from '../../../domain/text';
 import type { CalendarDate } from '../../../types/common';
 import {
   DIARY_ENTRY_TYPES,
@@ -11,8 +10,8 @@ import {
   type DiaryEntry,
 } from '../../../types/records';
 import {
+  buildMaxLengthSchema,
   buildMeasurementSchema,
-  buildTextSchema,
 } from '../../shared/fieldSchemas';
 import { useRecordDateSchema } from '../../shared/RecordDateField';
 
@@ -32,17 +31,11 @@ export function useEntrySchema(
   const { t } = useTranslation();
   const dateSchema = useRecordDateSchema(child, savedDate);
 
-  function getTextError(text: string): string | undefined {
-    return countCharacters(text) > MAX_ENTRY_TEXT_LENGTH
-      ? t('diary.errors.textTooLong', { maxLength: MAX_ENTRY_TEXT_LENGTH })
-      : undefined;
-  }
-
   return z
     .object({
       type: z.enum(DIARY_ENTRY_TYPES),
       date: dateSchema,
-      text: buildTextSchema(getTextError),
+      text: buildMaxLengthSchema(t, MAX_ENTRY_TEXT_LENGTH),
       photoUris: z.array(z.string()),
       heightCm: buildMeasurementSchema(t, 'childHeightCm'),
       weightKg: buildMeasurementSchema(t, 'childWeightKg'),

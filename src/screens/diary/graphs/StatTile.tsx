@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
 import { RADIUS, SHADOWS, SPACING } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/theme';
+
+/** Scales with the text size, so large text stacks the tiles. */
+const MIN_TILE_WIDTH = 120;
 
 interface StatTileProps {
   label: string;
@@ -25,9 +28,11 @@ export function StatTile({
   onSelect,
 }: StatTileProps): ReactElement {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const style = [
     styles.tile,
     {
+      flexBasis: MIN_TILE_WIDTH * fontScale,
       backgroundColor: colors.surface,
       borderColor: isSelected ? colors.primary : colors.surface,
     },
@@ -72,11 +77,9 @@ export function StatTileRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
-  // Two columns, or one when large text needs the width.
   tile: {
     flexGrow: 1,
-    minWidth: '48%',
-    maxWidth: '100%',
+    flexShrink: 1,
     paddingVertical: 10,
     paddingHorizontal: SPACING.md,
     borderWidth: 2,

@@ -27,8 +27,8 @@ export function PhotoButton({
   return (
     <Touchable
       aria-label={t('diary.photos.open', {
-        position: initialIndex + 1,
-        total: fileNames.length,
+        photoNumber: initialIndex + 1,
+        photoCount: fileNames.length,
       })}
       onPress={() =>
         navigation.navigate('PhotoViewer', { fileNames, initialIndex, caption })

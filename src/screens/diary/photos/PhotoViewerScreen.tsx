@@ -36,10 +36,10 @@ export function PhotoViewerScreen({
     setCurrentIndex(index);
   }
 
-  function formatPosition(index: number): string {
-    return t('diary.photos.position', {
-      position: index + 1,
-      total: fileNames.length,
+  function formatPhotoTitle(index: number): string {
+    return t('diary.photos.title', {
+      photoNumber: index + 1,
+      photoCount: fileNames.length,
     });
   }
 
@@ -66,7 +66,7 @@ export function PhotoViewerScreen({
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             style={styles.title}
           >
-            {formatPosition(currentIndex)}
+            {formatPhotoTitle(currentIndex)}
           </AppText>
           {caption ? (
             <AppText
@@ -98,7 +98,7 @@ export function PhotoViewerScreen({
           <ZoomablePhoto
             key={fileName}
             fileName={fileName}
-            accessibilityLabel={formatPosition(index)}
+            accessibilityLabel={formatPhotoTitle(index)}
             width={pageSize.width}
             height={pageSize.height}
           />
@@ -110,7 +110,7 @@ export function PhotoViewerScreen({
             <Touchable
               key={fileName}
               role="tab"
-              aria-label={formatPosition(index)}
+              aria-label={formatPhotoTitle(index)}
               aria-selected={index === currentIndex}
               onPress={() => scrollToPhoto(index)}
               style={[styles.tab, index === currentIndex && styles.selectedTab]}

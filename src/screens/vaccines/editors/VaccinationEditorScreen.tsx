@@ -5,7 +5,6 @@ import * as z from 'zod';
 import { useToast } from '../../../components/feedback/ToastProvider';
 import { TextField } from '../../../components/form/TextField';
 import { EditorScreen } from '../../../components/layout/EditorScreen';
-import { countCharacters } from '../../../domain/text';
 import { useEditor } from '../../../hooks/useEditor';
 import { useStateSnapshot } from '../../../hooks/useStateSnapshot';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
@@ -13,7 +12,7 @@ import { selectRecordById } from '../../../store/selectors/recordSelectors';
 import { selectToday } from '../../../store/slices/clockSlice';
 import { saveVaccinations } from '../../../store/thunks/vaccineThunks';
 import type { ScreenProps } from '../../../types/navigation';
-import { buildTextSchema } from '../../shared/fieldSchemas';
+import { buildMaxLengthSchema } from '../../shared/fieldSchemas';
 import {
   RecordDateField,
   useRecordDateSchema,
@@ -51,26 +50,18 @@ export function VaccinationEditorScreen({
   const vaccineName = scheduledDose?.vaccine.name ?? record?.vaccineName ?? '';
   const title = formatDoseTitle({ vaccineId, doseIndex, vaccineName });
   const hasNameField = vaccineId === undefined;
-
-  function getLengthError(text: string, maxLength: number): string | undefined {
-    return countCharacters(text) > maxLength
-      ? t('vaccines.editor.errors.tooLong', { maxLength })
-      : undefined;
-  }
-
-  function getNameError(name: string): string | undefined {
-    return name === ''
-      ? t('vaccines.editor.errors.nameMissing')
-      : getLengthError(name, MAX_VACCINE_NAME_LENGTH);
-  }
+  const nameSchema = buildMaxLengthSchema(t, MAX_VACCINE_NAME_LENGTH).min(
+    1,
+    t('vaccines.editor.nameMissing'),
+  );
 
   const editor = useEditor({
     schema: z.object({
-      vaccineName: hasNameField ? buildTextSchema(getNameError) : z.string(),
+      vaccineName: hasNameField ? nameSchema : z.string(),
       date: useRecordDateSchema(child, record?.date),
-      note: buildTextSchema(note =>
-        getLengthError(note, MAX_NOTE_LENGTH),
-      ).transform(note => note || undefined),
+      note: buildMaxLengthSchema(t, MAX_NOTE_LENGTH).transform(
+        note => note || undefined,
+      ),
     }),
     defaultValues: {
       vaccineName,

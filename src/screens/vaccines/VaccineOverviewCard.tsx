@@ -10,7 +10,11 @@ import { TitleRow } from './TitleRow';
 import { useAgeTexts } from './useAgeTexts';
 
 /** A vaccine as a family without a child sees it: overview, doses and ages. */
-export function CatalogueCard({ vaccine }: { vaccine: Vaccine }): ReactElement {
+export function VaccineOverviewCard({
+  vaccine,
+}: {
+  vaccine: Vaccine;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatRecommendedAge } = useAgeTexts();
