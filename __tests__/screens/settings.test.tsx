@@ -20,6 +20,13 @@ test('the language can follow the phone again', async () => {
   expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
 });
 
+test('Notifications opens on its switches', async () => {
+  await renderApp();
+  await pressButton('Settings');
+  await pressButton('Notifications');
+  expect(screen.getByRole('switch', { name: /^Reminders/ })).toBeOnTheScreen();
+});
+
 test('About names the configured version and city', async () => {
   const { config } = await renderApp();
   await pressButton('Settings');

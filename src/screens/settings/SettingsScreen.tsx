@@ -29,7 +29,9 @@ export function SettingsScreen({
           <ListRow
             icon="bell-outline"
             title={t('settings.notifications')}
-            onPress={() => navigation.navigate('Notifications')}
+            onPress={() =>
+              navigation.navigate('Notifications', { section: 'settings' })
+            }
           />
         </ListGroup>
         <Section title={t('settings.backup')}>

@@ -2,7 +2,7 @@ export const settings = {
   title: '設定',
   language: '表示言語',
   followPhone: '端末と同じ',
-  notifications: 'お知らせと通知',
+  notifications: '通知設定',
   backup: 'バックアップ',
   backupHint:
     '記録があるのはこの端末だけです。機種変更やアプリの削除の前に、バックアップしましょう。',
