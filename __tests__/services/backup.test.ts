@@ -9,7 +9,7 @@ import {
   removeStaleBackupFiles,
   shareBackupFile,
 } from '../../src/store/thunks/backupThunks';
-import { loadRecords } from '../../src/store/thunks/recordThunks';
+import { loadRecords, saveRecords } from '../../src/store/thunks/recordThunks';
 import { buildChild, buildDiaryEntry, NOW } from '../support/factories';
 import { FULL_FAMILY } from '../support/fullFamily';
 import {
@@ -163,6 +163,22 @@ describe('restored settings', () => {
 });
 
 describe('a restore', () => {
+  test('brings back the lost photo of a record that the phone still has', async () => {
+    const expectedData = await readRecordsWithPhotos(oldPhone);
+    const bytes = await exportBytes(oldPhone);
+    await oldPhone.fileSystem.removePath(PHOTO_PATH);
+    await restoreBytes(oldPhone, bytes);
+    expect(await readRecordsWithPhotos(oldPhone)).toEqual(expectedData);
+  });
+
+  test('leaves out a photo that the user has since removed from its entry', async () => {
+    const bytes = await exportBytes(oldPhone);
+    const record = { ...FULL_FAMILY.diaryEntry[0], photoUris: [] };
+    await oldPhone.dispatch(saveRecords([{ kind: 'diaryEntry', record }]));
+    await restoreBytes(oldPhone, bytes);
+    expect(oldPhone.fileSystem.files.has(PHOTO_PATH)).toBe(false);
+  });
+
   test('changes nothing the second time', async () => {
     function copyData() {
       const { databases, fileSystem, getState } = newPhone;

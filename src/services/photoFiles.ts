@@ -23,6 +23,10 @@ export function getPhotoUri(fileSystem: FileSystem, fileName: string): string {
   return fileSystem.getUri(getPhotoPath(fileSystem, fileName));
 }
 
+export function listPhotos(fileSystem: FileSystem): Promise<string[]> {
+  return fileSystem.listDirectory(getPhotoDirectory(fileSystem));
+}
+
 /** Logs a failure instead of rejecting: a leftover file loses no data. */
 export async function discardFiles(
   { fileSystem, logger }: FileDependencies,
@@ -80,9 +84,7 @@ export async function removeOrphanPhotos(
 ): Promise<void> {
   const { fileSystem, logger } = dependencies;
   try {
-    const fileNames = await fileSystem.listDirectory(
-      getPhotoDirectory(fileSystem),
-    );
+    const fileNames = await listPhotos(fileSystem);
     await removePhotos(
       dependencies,
       fileNames.filter(fileName => !referencedFileNames.has(fileName)),

@@ -1,7 +1,12 @@
 import type { ChildProfile, TaggedRecord } from '../../types/records';
 import { sortBy } from '../collections';
 import { getAvailableAvatars } from '../profiles';
-import { getOwnerId, getRecordKey, groupRecords } from '../records';
+import {
+  getOwnerId,
+  getPhotoFileNames,
+  getRecordKey,
+  groupRecords,
+} from '../records';
 
 /** Why a record of a backup is not added; docs/formats.md describes each. */
 export const SKIP_REASONS = [
@@ -146,4 +151,17 @@ export function countConflicts({ skipCounts }: RecordPlan): number {
     (sum, reason) => sum + (skipCounts[reason] ?? 0),
     0,
   );
+}
+
+/** Returns the photos that a phone's record names, the phone lacks and the backup holds. */
+export function findRecoverablePhotos(
+  backupRecords: readonly TaggedRecord[],
+  phoneRecords: readonly TaggedRecord[],
+  storedPhotos: readonly string[],
+): string[] {
+  const backupNames = new Set(backupRecords.flatMap(getPhotoFileNames));
+  const storedNames = new Set(storedPhotos);
+  return phoneRecords
+    .flatMap(getPhotoFileNames)
+    .filter(name => backupNames.has(name) && !storedNames.has(name));
 }

@@ -36,12 +36,14 @@ function ProfileRow({ profile }: { profile: ChildProfile }): ReactElement {
 interface ContentsListProps {
   title: string;
   records: readonly TaggedRecord[];
+  recoveredPhotoCount?: number;
   includesSettings: boolean;
 }
 
 export function ContentsList({
   title,
   records,
+  recoveredPhotoCount = 0,
   includesSettings,
 }: ContentsListProps): ReactElement {
   const { t } = useTranslation();
@@ -62,6 +64,14 @@ export function ContentsList({
             title={t(`common.contentCounts.${content}`, { count })}
           />
         ))}
+        {recoveredPhotoCount > 0 && (
+          <ListRow
+            icon="image-refresh-outline"
+            title={t('backup.restore.recoveredPhotos', {
+              count: recoveredPhotoCount,
+            })}
+          />
+        )}
         {includesSettings && (
           <ListRow icon="cog-outline" title={t('settings.title')} />
         )}

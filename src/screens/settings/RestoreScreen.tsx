@@ -77,7 +77,10 @@ export function RestoreScreen({
   const { preview } = state;
   const { backup, plan } = preview;
   const includesSettings = Object.keys(plan.restoredSettings).length > 0;
-  const hasChanges = includesSettings || plan.addedRecords.length > 0;
+  const hasChanges =
+    includesSettings ||
+    plan.addedRecords.length > 0 ||
+    plan.recoveredPhotos.length > 0;
   const pendingStage = hasChanges ? 'ready' : 'nothingToAdd';
   const stage = state.status === 'restored' ? 'restored' : pendingStage;
   const conflictCount = countConflicts(plan);
@@ -133,6 +136,7 @@ export function RestoreScreen({
                 : 'backup.restore.toAdd',
             )}
             records={plan.addedRecords}
+            recoveredPhotoCount={plan.recoveredPhotos.length}
             includesSettings={includesSettings}
           />
         )}

@@ -3,7 +3,7 @@ import { getPhotoFileNames } from '../../domain/records';
 import type { AppDependencies } from '../../ports/dependencies';
 import type { Timestamp } from '../../types/common';
 import type { Settings } from '../../types/settings';
-import { discardFiles, getPhotoDirectory, getPhotoPath } from '../photoFiles';
+import { discardFiles, getPhotoPath, listPhotos } from '../photoFiles';
 import { readRecords, serializeRecord } from '../recordRepository';
 import { getExportDirectory } from './backupDirectories';
 import {
@@ -39,9 +39,7 @@ async function writeBackupContents(
   }
 
   const referencedPhotos = new Set(records.flatMap(getPhotoFileNames));
-  const storedPhotos = await fileSystem.listDirectory(
-    getPhotoDirectory(fileSystem),
-  );
+  const storedPhotos = await listPhotos(fileSystem);
   const foundPhotos = storedPhotos.filter(name => referencedPhotos.has(name));
   // An unreadable record may refer to any photo.
   const photoFileNames = unreadableKeys.length > 0 ? storedPhotos : foundPhotos;
@@ -105,4 +103,11 @@ export async function createBackupFile(
   } finally {
     await discardFiles(dependencies, [stagingDirectory]);
   }
+}
+
+/** Removes the app's own copy of the latest export. Never rejects. */
+export function discardExport(dependencies: AppDependencies): Promise<void> {
+  return discardFiles(dependencies, [
+    getExportDirectory(dependencies.fileSystem),
+  ]);
 }

@@ -37,6 +37,10 @@ export function assignPhotoNames(
   });
 }
 
+function getExtractedPath(fileSystem: FileSystem, fileName: string): string {
+  return `${getRestoreDirectory(fileSystem)}/${PHOTOS_PATH}/${fileName}`;
+}
+
 /** Copies instead of moving, so that a failed restore can be retried. */
 export async function copyRestoredPhotos(
   fileSystem: FileSystem,
@@ -45,8 +49,22 @@ export async function copyRestoredPhotos(
   await fileSystem.createDirectory(getPhotoDirectory(fileSystem));
   for (const { sourceName, destinationName } of photoCopies) {
     await fileSystem.copyFile(
-      `${getRestoreDirectory(fileSystem)}/${PHOTOS_PATH}/${sourceName}`,
+      getExtractedPath(fileSystem, sourceName),
       getPhotoPath(fileSystem, destinationName),
+    );
+  }
+}
+
+/** Moves each file, because a record already names it and a copy could be cut short. */
+export async function recoverPhotos(
+  fileSystem: FileSystem,
+  fileNames: readonly string[],
+): Promise<void> {
+  await fileSystem.createDirectory(getPhotoDirectory(fileSystem));
+  for (const fileName of fileNames) {
+    await fileSystem.moveFile(
+      getExtractedPath(fileSystem, fileName),
+      getPhotoPath(fileSystem, fileName),
     );
   }
 }

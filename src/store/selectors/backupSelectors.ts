@@ -3,6 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { isExportDue } from '../../domain/backup/exportSchedule';
 import { getRestoredSettings } from '../../domain/backup/restoredSettings';
 import {
+  findRecoverablePhotos,
   planRecordRestore,
   type RecordPlan,
 } from '../../domain/backup/restorePlan';
@@ -16,6 +17,7 @@ import type { RootState } from '../types';
 import { selectRecords } from './recordSelectors';
 
 export interface RestorePlan extends RecordPlan {
+  recoveredPhotos: string[];
   restoredSettings: Partial<Settings>;
 }
 
@@ -30,12 +32,18 @@ export const selectIsExportDue = createSelector(
 export function selectRestorePlan(
   state: RootState,
   backup: Backup,
+  storedPhotos: readonly string[],
 ): RestorePlan {
   return {
     ...planRecordRestore(
       backup.records,
       selectAllRecords(state),
       selectUnreadableRecordKeys(state),
+    ),
+    recoveredPhotos: findRecoverablePhotos(
+      backup.records,
+      selectAllRecords(state),
+      storedPhotos,
     ),
     restoredSettings: getRestoredSettings(
       backup.settings,

@@ -2,8 +2,10 @@ import { DAY_MS } from '../../domain/calendarDate';
 import { splitIntoBatches } from '../../domain/collections';
 import { getPhotoFileNames } from '../../domain/records';
 import type { ShareResult } from '../../ports/externalApps';
-import { getExportDirectory } from '../../services/backup/backupDirectories';
-import type { BackupFile } from '../../services/backup/createBackupFile';
+import {
+  discardExport,
+  type BackupFile,
+} from '../../services/backup/createBackupFile';
 import {
   closeBackup,
   openBackupFile,
@@ -12,9 +14,10 @@ import {
 import {
   assignPhotoNames,
   copyRestoredPhotos,
+  recoverPhotos,
   type RestoredRecord,
 } from '../../services/backup/restorePhotos';
-import { discardFiles, getPhotoDirectory } from '../../services/photoFiles';
+import { listPhotos } from '../../services/photoFiles';
 import { MAX_BATCH_SIZE } from '../../services/recordRepository';
 import {
   selectAllRecords,
@@ -48,10 +51,11 @@ export function shareBackupFile(
 /** Removes an expired export and the files of an interrupted restore. Never rejects. */
 export function removeStaleBackupFiles(): AppThunk {
   return async (_dispatch, getState, dependencies) => {
-    const { clock, fileSystem } = dependencies;
     const lastExportedAt = selectLastExportedAt(getState()) ?? 0;
-    if (clock.getNow() - lastExportedAt >= EXPORT_RETENTION_MS) {
-      await discardFiles(dependencies, [getExportDirectory(fileSystem)]);
+    // The absolute value also expires it after the clock was set back.
+    const ageMs = Math.abs(dependencies.clock.getNow() - lastExportedAt);
+    if (ageMs >= EXPORT_RETENTION_MS) {
+      await discardExport(dependencies);
     }
     await closeBackup(dependencies);
   };
@@ -70,7 +74,11 @@ export function pickBackup(): AppThunk<Promise<RestorePreview | null>> {
       return null;
     }
     const backup = await openBackupFile(dependencies, archivePath);
-    return { backup, plan: selectRestorePlan(getState(), backup) };
+    const storedPhotos = await listPhotos(dependencies.fileSystem);
+    return {
+      backup,
+      plan: selectRestorePlan(getState(), backup, storedPhotos),
+    };
   };
 }
 
@@ -95,17 +103,19 @@ function restoreBatch(batch: readonly RestoredRecord[]): AppThunk {
  */
 export function restoreBackup(backup: Backup): AppThunk {
   return async (dispatch, getState, { fileSystem }) => {
+    const storedPhotos = await listPhotos(fileSystem);
     const phoneRecords = selectAllRecords(getState());
-    const plan = selectRestorePlan(getState(), backup);
+    const plan = selectRestorePlan(getState(), backup, storedPhotos);
     const restoredRecords = assignPhotoNames(plan.addedRecords, [
       ...phoneRecords.flatMap(getPhotoFileNames),
-      ...(await fileSystem.listDirectory(getPhotoDirectory(fileSystem))),
+      ...storedPhotos,
     ]);
 
     dispatch(backupExplained());
     for (const batch of splitIntoBatches(restoredRecords, MAX_BATCH_SIZE)) {
       await dispatch(restoreBatch(batch));
     }
+    await recoverPhotos(fileSystem, plan.recoveredPhotos);
     dispatch(settingsChanged(plan.restoredSettings));
     // On a new phone, the restored file is the latest export of every record.
     if (phoneRecords.length === 0) {

@@ -56,6 +56,8 @@ export const backup = {
     toAdd: 'Will be added',
     added: 'Added',
     skipped: 'Not added',
+    recoveredPhotos_one: '{{count}} photo missing from this phone',
+    recoveredPhotos_other: '{{count}} photos missing from this phone',
     conflicts_one:
       '{{count}} record in this backup is left out. The reason is below.',
     conflicts_other:

@@ -54,6 +54,7 @@ export const backup = {
     toAdd: '追加されるもの',
     added: '追加したもの',
     skipped: '追加しないもの',
+    recoveredPhotos_other: '消えていた写真{{count}}枚',
     conflicts_other:
       '追加できない記録が{{count}}件あります。理由は下でご確認ください。',
     unchanged: '端末のデータはそのままです。',
