@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
 import { StatusBar } from 'react-native';
 
+import { ErrorBoundary } from '../components/ErrorBoundary';
 import { ConfirmationProvider } from '../components/feedback/ConfirmationProvider';
 import { LocaleProvider } from '../i18n/LocaleProvider';
+import { useDependencies } from '../ports/dependencies';
+import { RenderErrorScreen } from '../screens/launch/RenderErrorScreen';
 import { SplashScreen } from '../screens/launch/SplashScreen';
 import { StorageErrorScreen } from '../screens/launch/StorageErrorScreen';
 import { useAppSelector } from '../store/hooks';
@@ -27,6 +30,7 @@ function StorageGate(): ReactElement {
 export function AppRoot(): ReactElement {
   const language = useAppSelector(selectLanguage);
   const today = useAppSelector(selectToday);
+  const { logger } = useDependencies();
   const { colorScheme } = useTheme();
   return (
     <LocaleProvider language={language} today={today}>
@@ -34,7 +38,12 @@ export function AppRoot(): ReactElement {
         barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'}
       />
       <ConfirmationProvider>
-        <StorageGate />
+        <ErrorBoundary
+          fallback={<RenderErrorScreen />}
+          onError={error => logger.logError('failed to render a screen', error)}
+        >
+          <StorageGate />
+        </ErrorBoundary>
       </ConfirmationProvider>
     </LocaleProvider>
   );

@@ -14,6 +14,13 @@ export const launch = {
     message:
       'Your records are safe. Try again; if this keeps happening, reset the settings.',
   },
+  renderError: {
+    title: 'Couldn’t show this screen',
+    message:
+      'Your saved records are safe. If this keeps happening, download the city’s information again.',
+    restart: 'Restart Enaga',
+    clearCache: 'Download again',
+  },
   resetPreferences: {
     action: 'Reset settings',
     title: 'Reset settings?',

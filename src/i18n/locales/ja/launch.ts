@@ -13,6 +13,13 @@ export const launch = {
     message:
       '記録はそのまま残っています。何度試しても開けないときは、設定をリセットしてください。',
   },
+  renderError: {
+    title: '画面を表示できません',
+    message:
+      '保存した記録はそのまま残っています。何度も起きるときは、市の情報を取得し直してください。',
+    restart: 'アプリを開き直す',
+    clearCache: '情報を取得し直す',
+  },
   resetPreferences: {
     action: '設定をリセット',
     title: '設定をリセットしますか？',
