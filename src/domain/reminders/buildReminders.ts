@@ -1,4 +1,5 @@
 import type { Timestamp } from '../../types/common';
+import type { Dataset } from '../../types/feed';
 import type { Reminder, ReminderPlan } from '../../types/reminders';
 import type { Settings } from '../../types/settings';
 import { DAY_MS, toCalendarDate, toLocalDate } from '../calendarDate';
@@ -11,11 +12,19 @@ import { planReminders, type PlanInput } from './reminderPlans';
  */
 const CLOCK_TOLERANCE_MS = DAY_MS;
 
+const DATASET_BY_KIND = {
+  vaccine: 'vaccines',
+  checkup: 'checkups',
+  event: 'events',
+} as const;
+
 export interface ReminderInput extends PlanInput {
   settings: Pick<Settings, 'remindersOn' | 'reminderHour'>;
   now: Timestamp;
   /** The result of the last call. */
   previousReminders: readonly Reminder[];
+  /** Datasets that are empty in `feed` only because they are not cached. */
+  missingDatasets?: readonly Dataset[];
 }
 
 type Delivery = Pick<Reminder, 'fireAt' | 'state'>;
@@ -42,6 +51,21 @@ function getPastDelivery(
     : undefined;
 }
 
+/** A lost cache ends no reminder, unless its child or saved event is gone too. */
+function getRetainedPlans({
+  missingDatasets = [],
+  previousReminders,
+  records,
+}: ReminderInput): ReminderPlan[] {
+  return previousReminders
+    .filter(({ kind }) => missingDatasets.includes(DATASET_BY_KIND[kind]))
+    .filter(({ childId, itemId }) =>
+      childId === undefined
+        ? records.savedItem.some(item => item.itemId === itemId)
+        : records.profile.some(({ id }) => id === childId),
+    );
+}
+
 /**
  * Returns the family's reminders in order of `fireAt`. A time that passed
  * without having been scheduled is skipped.
@@ -52,8 +76,13 @@ export function buildReminders(input: ReminderInput): Reminder[] {
     previousReminders.map(reminder => [reminder.id, reminder]),
   );
 
+  const plans = [
+    ...planReminders(input, toCalendarDate(now)),
+    ...getRetainedPlans(input),
+  ];
+
   const reminders: Reminder[] = [];
-  for (const plan of planReminders(input, toCalendarDate(now))) {
+  for (const plan of plans) {
     const id = getReminderId(plan);
     const fireAt = toLocalDate(plan.fireDate, settings.reminderHour).getTime();
     const previous = previousById.get(id);

@@ -21,8 +21,8 @@ export interface PlanInput {
 
 /** An unrecorded dose before a recorded one was evidently given. */
 function omitGivenDoses(doses: readonly ScheduledDose[]): ScheduledDose[] {
-  return doses.filter((_, position) =>
-    doses.slice(position).every(({ record }) => !record),
+  return doses.filter((_, index) =>
+    doses.slice(index).every(({ record }) => !record),
   );
 }
 

@@ -1,4 +1,5 @@
 import { buildReminders } from '../../domain/reminders/buildReminders';
+import { DATASETS } from '../../types/feed';
 import {
   selectCheckups,
   selectEvents,
@@ -26,6 +27,7 @@ export function rebuildReminders(): AppThunk<void> {
       cityUtcOffsetMinutes: selectCityUtcOffsetMinutes(state),
       now: clock.getNow(),
       previousReminders,
+      missingDatasets: DATASETS.filter(dataset => !state.feed[dataset].version),
     });
     if (JSON.stringify(reminders) !== JSON.stringify(previousReminders)) {
       dispatch(remindersRebuilt(reminders));
