@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { createChunkedStorage } from '../../src/services/chunkedStorage';
+import { serializeState } from '../../src/store/persistence';
 import { buildChild, buildDiaryEntry } from '../support/factories';
 import {
   closeApp,
@@ -53,25 +55,42 @@ describe.each([
   });
 });
 
-describe('truncated settings', () => {
+describe.each([
+  ['truncated', 'settings', TRUNCATED_JSON],
+  ['out of range', 'settings', serializeState({ reminderHour: 99 })],
+  ['of a wrong shape', 'filters', serializeState({ events: { types: null } })],
+])('preferences that are %s', (_description, key, storedText) => {
   test('are not overwritten', async () => {
     const phone = await createPhone(contents);
-    phone.databases.preferences.values.set('settings', TRUNCATED_JSON);
+    phone.databases.preferences.values.set(key, storedText);
     await launchApp(phone);
     await closeApp();
-    expect(phone.databases.preferences.values.get('settings')).toBe(
-      TRUNCATED_JSON,
-    );
+    expect(phone.databases.preferences.values.get(key)).toBe(storedText);
   });
 
   test('can be reset without losing records', async () => {
     const phone = await createPhone(contents);
-    phone.databases.preferences.values.set('settings', TRUNCATED_JSON);
+    phone.databases.preferences.values.set(key, storedText);
     await launchApp(phone);
     await pressButton('Reset settings');
     await pressButton('Reset');
     expect(await screen.findByText('Hello, Hana')).toBeOnTheScreen();
   });
+});
+
+test('a cache that crashes a screen can be downloaded again', async () => {
+  // React reports each error that a boundary catches.
+  const errorSpy = jest.spyOn(console, 'error').mockImplementation();
+  const phone = await createPhone(contents);
+  await createChunkedStorage(phone.databases.cache).setItem(
+    'notices',
+    serializeState({ version: { items: [{}], etag: null } }),
+  );
+  phone.networkMonitor.setOnline(false);
+  await launchApp(phone);
+  await pressButton('Download again');
+  expect(await screen.findByText('Hello, Hana')).toBeOnTheScreen();
+  errorSpy.mockRestore();
 });
 
 describe.each([

@@ -1,21 +1,23 @@
 import { DAY_MS, MINUTE_MS } from '../../src/domain/calendarDate';
+import { deleteAllData } from '../../src/services/deleteAllData';
 import { selectNotices } from '../../src/store/selectors/feedSelectors';
 import {
-  acquireRuntime,
-  releaseRuntime,
+  getSharedRuntime,
   runBackgroundTask,
+  stopSharedRuntime,
 } from '../../src/store/sharedRuntime';
 import { settingsChanged } from '../../src/store/slices/settingsSlice';
+import { syncFeed } from '../../src/store/thunks/syncThunks';
 import type { Notice } from '../../src/types/feed';
 import type { Settings } from '../../src/types/settings';
 import { buildChild, buildNotice, NOW } from '../support/factories';
-import { launchRuntime } from '../support/launchRuntime';
 import {
   enablePolling,
   getNoticeAlertTitles,
   publishNotice,
 } from '../support/notifications';
 import {
+  launchRuntime,
   createPhone,
   waitForRequests,
   type TestPhone,
@@ -66,6 +68,15 @@ describe('requests', () => {
       requestCounts.push(phone.feedServer.requests.length);
     }
     expect(requestCounts).toEqual([0, 1, 1, 2]);
+  });
+
+  test('a refresh during a poll waits for the poll’s response', async () => {
+    const { phone, store } = await launchPollingPhone();
+    publishNotice(phone, { title: 'New' });
+    phone.appLifecycle.enterForeground();
+    await store.dispatch(syncFeed(['notices']));
+    expect(selectNotices(store.getState())).toHaveLength(2);
+    expect(phone.feedServer.requests).toHaveLength(1);
   });
 
   test('nothing is polled while city notices are off', async () => {
@@ -173,7 +184,7 @@ describe('alerts', () => {
 describe('the background task', () => {
   async function createTerminatedPhone() {
     const { phone } = await launchPollingPhone();
-    await releaseRuntime(phone);
+    await stopSharedRuntime(phone);
     enablePolling(phone);
     publishNotice(phone, { title: 'New' });
     return phone;
@@ -223,7 +234,7 @@ describe('the background task', () => {
     const phone = await createTerminatedPhone();
     const readKeys = jest.spyOn(phone.databases.records, 'getAllKeys');
     const task = runBackgroundTask(phone);
-    acquireRuntime(phone);
+    await getSharedRuntime(phone);
     await task;
     await waitForRequests();
     publishNotice(phone, { title: 'Later' });
@@ -232,10 +243,33 @@ describe('the background task', () => {
     expect(getNoticeAlertTitles(phone)).toEqual(['New', 'Later']);
   });
 
-  test('it does nothing while the store is stopped for a restart', async () => {
-    const { phone, runtime } = await launchPollingPhone();
-    await runtime.stopRuntime();
+  test('a headless launch that cannot read the cache cancels no reminder', async () => {
+    const phone = await createTerminatedPhone();
+    const expectedIds = await phone.scheduler.getPendingIds();
+    jest
+      .spyOn(phone.databases.cache, 'getItem')
+      .mockRejectedValue(new Error('locked'));
     await runBackgroundTask(phone);
+    expect(await phone.scheduler.getPendingIds()).toEqual(expectedIds);
+  });
+
+  test('storage that was locked during the task is read again at launch', async () => {
+    const phone = await createTerminatedPhone();
+    jest
+      .spyOn(phone.databases.records, 'getAllKeys')
+      .mockRejectedValueOnce(new Error('locked'));
+    await runBackgroundTask(phone);
+    const { store } = await getSharedRuntime(phone);
+    await waitForRequests();
+    expect(store.getState().records.profile).toHaveLength(1);
+  });
+
+  test('it waits for a deletion of all data, and so polls nothing', async () => {
+    const { phone } = await launchPollingPhone();
+    await Promise.all([
+      stopSharedRuntime(phone, () => deleteAllData(phone)),
+      runBackgroundTask(phone),
+    ]);
     expect(phone.feedServer.requests).toEqual([]);
   });
 });

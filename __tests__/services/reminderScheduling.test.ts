@@ -8,12 +8,12 @@ import {
   saveProfiles,
 } from '../../src/store/thunks/profileThunks';
 import { buildChild, NOW, TODAY } from '../support/factories';
-import { launchRuntime } from '../support/launchRuntime';
 import {
   findPendingNotification,
   getPendingNotifications,
 } from '../support/notifications';
 import {
+  launchRuntime,
   createPhone,
   flushUpdates,
   waitForRequests,

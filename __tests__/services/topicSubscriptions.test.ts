@@ -9,9 +9,9 @@ import {
   NOW,
   TODAY,
 } from '../support/factories';
-import { launchRuntime } from '../support/launchRuntime';
 import { getNoticeAlertTitles } from '../support/notifications';
 import {
+  launchRuntime,
   createPhone,
   flushUpdates,
   waitForRequests,

@@ -15,7 +15,11 @@ import {
 import { REFERENCE_CONTENT } from '../../dev/sampleContent/referenceContent';
 import { App } from '../../src/App';
 import { serializeState } from '../../src/store/persistence';
-import type { Feed } from '../../src/types/feed';
+import {
+  getSharedRuntime,
+  stopSharedRuntime,
+} from '../../src/store/sharedRuntime';
+import { DATASETS, type Feed } from '../../src/types/feed';
 import { NOW } from './factories';
 
 export type TestPhone = FakeDependencies & { feedServer: FeedServer };
@@ -28,6 +32,7 @@ export interface PhoneOptions extends PhoneContents {
 }
 
 const feedServers: FeedServer[] = [];
+const runningPhones: TestPhone[] = [];
 const pendingRequests = new Set<Promise<unknown>>();
 
 // These tests use real timers and real HTTP, so updates also arrive outside act().
@@ -35,7 +40,14 @@ beforeEach(() => {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 });
 
+function stopRuntimes() {
+  return Promise.all(
+    runningPhones.splice(0).map(phone => stopSharedRuntime(phone)),
+  );
+}
+
 afterEach(async () => {
+  await stopRuntimes();
   await Promise.all(feedServers.splice(0).map(server => server.stopServer()));
   await Promise.allSettled(pendingRequests);
 });
@@ -88,6 +100,7 @@ export async function waitForRequests() {
 
 /** Renders the app without waiting for storage or the network. */
 export async function mountApp(phone: TestPhone) {
+  runningPhones.push(phone);
   render(<App dependencies={phone} />);
   await flushUpdates();
 }
@@ -98,8 +111,10 @@ export async function launchApp(phone: TestPhone) {
   await waitForRequests();
 }
 
+/** Ends the app as the end of its process would. */
 export async function closeApp() {
   screen.unmount();
+  await stopRuntimes();
   await flushUpdates();
 }
 
@@ -113,4 +128,14 @@ export async function renderApp(options?: PhoneOptions): Promise<TestPhone> {
   const phone = await createPhone(options);
   await launchApp(phone);
   return phone;
+}
+
+/** Starts, or restarts, the app's store without its screens, and waits for its first sync. */
+export async function launchRuntime(phone: TestPhone) {
+  runningPhones.push(phone);
+  await stopSharedRuntime(phone);
+  const runtime = await getSharedRuntime(phone);
+  await runtime.syncDatasets(DATASETS);
+  await waitForRequests();
+  return runtime;
 }

@@ -10,8 +10,9 @@ import {
 import { Provider } from 'react-redux';
 
 import { useDependencies } from '../ports/dependencies';
+import { DATASETS } from '../types/feed';
 import type { Runtime } from './runtime';
-import { acquireRuntime, releaseRuntime } from './sharedRuntime';
+import { getSharedRuntime, stopSharedRuntime } from './sharedRuntime';
 
 /**
  * Stops the store, runs `task` while nothing else writes, and starts a new store
@@ -33,26 +34,23 @@ export function RuntimeProvider({
 }: RuntimeProviderProps): ReactElement {
   const dependencies = useDependencies();
   const [runtime, setRuntime] = useState<Runtime | null>(null);
-  const [restartCount, setRestartCount] = useState(0);
+
+  const launchApp = useCallback(async () => {
+    const sharedRuntime = await getSharedRuntime(dependencies);
+    setRuntime(sharedRuntime);
+    sharedRuntime.syncDatasets(DATASETS);
+  }, [dependencies]);
 
   useEffect(() => {
-    setRuntime(acquireRuntime(dependencies));
-    return () => {
-      releaseRuntime(dependencies);
-    };
-  }, [dependencies, restartCount]);
+    launchApp();
+  }, [launchApp]);
 
   const restartApp = useCallback<RestartApp>(
-    async task => {
+    task => {
       setRuntime(null);
-      try {
-        await runtime?.stopRuntime();
-        await task?.();
-      } finally {
-        setRestartCount(count => count + 1);
-      }
+      return stopSharedRuntime(dependencies, task).finally(launchApp);
     },
-    [runtime],
+    [dependencies, launchApp],
   );
 
   if (!runtime) {

@@ -3,6 +3,7 @@ import { configureStore } from '@reduxjs/toolkit';
 import type { AppDependencies } from '../ports/dependencies';
 import { createChunkedStorage } from '../services/chunkedStorage';
 import type { PersistenceOptions } from './persistence';
+import { PREFERENCE_SCHEMAS } from './preferenceSchemas';
 import { createRootReducer } from './rootReducer';
 import {
   preferencesReadFailed,
@@ -15,9 +16,10 @@ export function createAppStore(dependencies: AppDependencies): AppStore {
 
   const preferences: PersistenceOptions = {
     storage: databases.preferences,
+    schemas: PREFERENCE_SCHEMAS,
     canOverwriteUnreadable: false,
-    onReadError: error => {
-      logger.logError('failed to read preferences', error);
+    onReadError: (key, error) => {
+      logger.logError(`failed to read preference key ${key}`, error);
       store.dispatch(preferencesReadFailed());
     },
     onWriteError: error => {
@@ -29,8 +31,8 @@ export function createAppStore(dependencies: AppDependencies): AppStore {
   const cache: PersistenceOptions = {
     storage: createChunkedStorage(databases.cache),
     canOverwriteUnreadable: true,
-    onReadError: error =>
-      logger.logError('failed to read the feed cache', error),
+    onReadError: (key, error) =>
+      logger.logError(`failed to read cache key ${key}`, error),
     onWriteError: error =>
       logger.logError('failed to write the feed cache', error),
   };
@@ -39,7 +41,7 @@ export function createAppStore(dependencies: AppDependencies): AppStore {
     reducer: createRootReducer(preferences, cache),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
-        thunk: { extraArgument: dependencies },
+        thunk: { extraArgument: { ...dependencies, pendingSyncs: new Map() } },
         // Both development checks walk the whole feed on every action.
         immutableCheck: false,
         serializableCheck: false,

@@ -1,16 +1,28 @@
 import type { Reducer } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
-import { persistReducer, type PersistedState } from 'redux-persist';
+import {
+  persistReducer,
+  type PersistedState,
+  type Persistor,
+} from 'redux-persist';
+import * as z from 'zod';
 
 import type { TextStorage } from '../services/chunkedStorage';
 
 const STATE_SCHEMA_VERSION = 1;
 
+const storedValueSchema = z.object({
+  schemaVersion: z.literal(STATE_SCHEMA_VERSION),
+  state: z.record(z.string(), z.unknown()),
+});
+
 export interface PersistenceOptions {
   storage: TextStorage;
+  /** By key. The cache has none: validating it would slow each launch. */
+  schemas?: Record<string, z.ZodObject>;
   /** True for a cache. Otherwise nothing is written after a failed read. */
   canOverwriteUnreadable: boolean;
-  onReadError: (error: unknown) => void;
+  onReadError: (key: string, error: unknown) => void;
   onWriteError: (error: unknown) => void;
 }
 
@@ -18,17 +30,10 @@ export function serializeState(state: object): string {
   return JSON.stringify({ schemaVersion: STATE_SCHEMA_VERSION, state });
 }
 
-function parseStoredState(key: string, text: string): object {
-  const { schemaVersion, state } = JSON.parse(text) as {
-    schemaVersion: unknown;
-    state: object;
-  };
-  if (schemaVersion !== STATE_SCHEMA_VERSION) {
-    throw new Error(
-      `${key} has schemaVersion ${schemaVersion}; expected ${STATE_SCHEMA_VERSION}`,
-    );
-  }
-  return state;
+/** A field may be absent, since an earlier release may not have had it. */
+function parseStoredState(text: string, schema?: z.ZodObject): object {
+  const { state } = storedValueSchema.parse(JSON.parse(text));
+  return schema ? schema.partial().parse(state) : state;
 }
 
 /**
@@ -51,11 +56,14 @@ export function persistState<State extends object>(
     try {
       const text = await options.storage.getItem(key);
       if (text !== null) {
-        storedState = { ...storedState, ...parseStoredState(key, text) };
+        storedState = {
+          ...storedState,
+          ...parseStoredState(text, options.schemas?.[key]),
+        };
       }
     } catch (error) {
       isWritable = options.canOverwriteUnreadable;
-      options.onReadError(error);
+      options.onReadError(key, error);
     }
     return storedState as PersistedState;
   }
@@ -90,4 +98,15 @@ export function persistState<State extends object>(
   );
   // redux-persist's `_persist` field stays out of the state's type.
   return persistedReducer as Reducer;
+}
+
+/** Call right after `persistStore`. Also resolves when a read has failed. */
+export function waitForRehydration(persistor: Persistor): Promise<void> {
+  return new Promise(resolve => {
+    persistor.subscribe(() => {
+      if (persistor.getState().bootstrapped) {
+        resolve();
+      }
+    });
+  });
 }

@@ -41,6 +41,8 @@ const PREFERENCE_REDUCERS = {
   usage: usageSlice.reducer,
 };
 
+export type PreferenceKey = keyof typeof PREFERENCE_REDUCERS;
+
 /** One key each in the cache database. */
 const CACHE_REDUCERS = {
   knownWards: knownWardsSlice.reducer,

@@ -3,12 +3,13 @@ import { persistStore } from 'redux-persist';
 import type { AppDependencies } from '../ports/dependencies';
 import { createTaskQueue } from '../services/taskQueue';
 import type { Unsubscribe } from '../types/common';
-import { DATASETS, type Dataset } from '../types/feed';
+import type { Dataset } from '../types/feed';
 import { createAppStore } from './createAppStore';
 import { startCancellationListener } from './listeners/cancellationListener';
 import { pollNotices, startNoticeListener } from './listeners/noticeListener';
-import { waitForState, type ListenerContext } from './listeners/observeState';
+import type { ListenerContext } from './listeners/observeState';
 import { startReminderListener } from './listeners/reminderListener';
+import { waitForRehydration } from './persistence';
 import { networkChanged } from './slices/deviceSlice';
 import { selectStorageStatus } from './slices/storageSlice';
 import { removeStaleBackupFiles } from './thunks/backupThunks';
@@ -29,8 +30,8 @@ export interface Runtime {
   /** Polls the notices, and resolves once alerts and reminders are applied and stored. */
   refreshNotifications(): Promise<void>;
   /**
-   * Finishes pending writes, and a reminder rebuild or subscription change in
-   * flight. Afterwards the store writes and schedules nothing more.
+   * Finishes the launch's reads, pending writes and queued tasks. Afterwards
+   * the store persists and schedules nothing more.
    */
   stopRuntime(): Promise<void>;
 }
@@ -58,10 +59,7 @@ function startListeners(context: ListenerContext): Unsubscribe[] {
   ];
 }
 
-export function startRuntime(
-  dependencies: AppDependencies,
-  launchDatasets: readonly Dataset[] = DATASETS,
-): Runtime {
+export function startRuntime(dependencies: AppDependencies): Runtime {
   const store = createAppStore(dependencies);
   const queue = createTaskQueue(dependencies.logger);
   const context = { store, dependencies, queue };
@@ -75,19 +73,18 @@ export function startRuntime(
     return !isStopped && selectStorageStatus(store.getState()) === 'ready';
   }
 
-  const persistor = persistStore(store, null, () =>
-    store.dispatch(loadRecords()),
-  );
-  const startup = waitForState(
-    store,
-    state => selectStorageStatus(state) !== 'loading',
-  ).then(() => {
-    if (isRunning()) {
-      store.dispatch(syncFeed(launchDatasets));
-      store.dispatch(removeStaleBackupFiles());
-      subscriptions = startListeners(context);
-    }
-  });
+  const persistor = persistStore(store);
+  const startup = waitForRehydration(persistor)
+    .then(() => store.dispatch(loadRecords()))
+    .then(() => {
+      if (isRunning()) {
+        store.dispatch(removeStaleBackupFiles());
+        subscriptions = startListeners(context);
+      }
+    })
+    .catch(error =>
+      dependencies.logger.logError('failed to start the listeners', error),
+    );
 
   return {
     store,

@@ -6,20 +6,22 @@ import type {
 } from '@reduxjs/toolkit';
 
 import type { AppDependencies } from '../ports/dependencies';
+import type { Dataset } from '../types/feed';
 import type { RootState } from './rootReducer';
 
 export type { RootState };
 
-export type AppDispatch = ThunkDispatch<
-  RootState,
-  AppDependencies,
-  UnknownAction
->;
+interface ThunkContext extends AppDependencies {
+  /** This store's feed requests in flight. */
+  pendingSyncs: Map<Dataset, Promise<void>>;
+}
+
+export type AppDispatch = ThunkDispatch<RootState, ThunkContext, UnknownAction>;
 
 export type AppThunk<Result = Promise<void>> = ThunkAction<
   Result,
   RootState,
-  AppDependencies,
+  ThunkContext,
   UnknownAction
 >;
 

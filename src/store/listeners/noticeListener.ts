@@ -10,11 +10,7 @@ import {
 } from '../thunks/noticeThunks';
 import { syncFeed } from '../thunks/syncThunks';
 import type { RootState } from '../types';
-import {
-  observeState,
-  waitForState,
-  type ListenerContext,
-} from './observeState';
+import { observeState, type ListenerContext } from './observeState';
 
 /** Turns true at the end of each successful request, whoever made it. */
 function selectAreNoticesSynced({ syncRequests }: RootState): boolean {
@@ -74,9 +70,7 @@ export async function pollNotices({
 }: ListenerContext): Promise<void> {
   await queue.waitUntilIdle();
   if (selectTopics(store.getState()).length > 0) {
-    // `syncFeed` returns at once when a request is already in flight.
-    store.dispatch(syncFeed(['notices']));
-    await waitForState(store, state => !state.syncRequests.notices?.isPending);
+    await store.dispatch(syncFeed(['notices']));
     await queue.waitUntilIdle();
   }
 }

@@ -27,19 +27,3 @@ export function observeState<Selected>(
     }
   });
 }
-
-export function waitForState(
-  store: AppStore,
-  predicate: (state: RootState) => boolean,
-): Promise<void> {
-  return new Promise(resolve => {
-    if (predicate(store.getState())) {
-      resolve();
-      return;
-    }
-    const unsubscribe = observeState(store, predicate, () => {
-      unsubscribe();
-      resolve();
-    });
-  });
-}

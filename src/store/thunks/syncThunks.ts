@@ -7,18 +7,14 @@ import type { AppThunk } from '../types';
 
 const SYNC_INTERVAL_MS = 6 * HOUR_MS;
 
-function syncDataset(dataset: Dataset): AppThunk {
+function requestDataset(dataset: Dataset): AppThunk {
   return async (dispatch, getState, { apiClient, clock, logger }) => {
-    const { feed, syncRequests } = getState();
-    if (syncRequests[dataset]?.isPending) {
-      return;
-    }
     dispatch(syncStarted(dataset));
     try {
       const version = await fetchDataset(
         apiClient,
         dataset,
-        feed[dataset].version?.etag ?? null,
+        getState().feed[dataset].version?.etag ?? null,
       );
       if (version) {
         dispatch(datasetReceived({ dataset, version }));
@@ -28,6 +24,19 @@ function syncDataset(dataset: Dataset): AppThunk {
       logger.logError(`failed to sync dataset ${dataset}`, error);
       dispatch(syncFailed(dataset));
     }
+  };
+}
+
+/** Shares a request in flight, so that every caller waits for its result. */
+function syncDataset(dataset: Dataset): AppThunk {
+  return (dispatch, _getState, { pendingSyncs }) => {
+    const request =
+      pendingSyncs.get(dataset) ??
+      dispatch(requestDataset(dataset)).finally(() =>
+        pendingSyncs.delete(dataset),
+      );
+    pendingSyncs.set(dataset, request);
+    return request;
   };
 }
 
