@@ -82,6 +82,25 @@ describe('content', () => {
     },
   );
 
+  test('a shown notification is listed by the app’s id', async () => {
+    mockedNotifee.getDisplayedNotifications.mockResolvedValueOnce([
+      {
+        notification,
+        trigger: { type: TriggerType.TIMESTAMP, timestamp: NOW },
+      },
+    ]);
+
+    expect(await scheduler.getShownIds()).toEqual(['reminder-1']);
+  });
+
+  test('removing a shown notification cancels the displayed one', async () => {
+    await scheduler.removeShownNotification('reminder-1');
+
+    expect(notifee.cancelDisplayedNotification).toHaveBeenCalledWith(
+      'reminder-1',
+    );
+  });
+
   test('cancelling removes only the trigger', async () => {
     await scheduler.cancelNotification('reminder-1');
 

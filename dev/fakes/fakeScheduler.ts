@@ -46,6 +46,13 @@ export function createFakeScheduler(clock: Clock): FakeScheduler {
     async showNotification(notification) {
       shown.push(notification);
     },
+    getShownIds: async () => shown.map(({ id }) => id),
+    async removeShownNotification(id) {
+      const index = shown.findIndex(notification => notification.id === id);
+      if (index >= 0) {
+        shown.splice(index, 1);
+      }
+    },
     async clearNotifications() {
       pending.clear();
       shown.length = 0;

@@ -115,6 +115,14 @@ export function createScheduler(logger: Logger): Scheduler {
       return notifee.getTriggerNotificationIds();
     },
 
+    async getShownIds() {
+      const shownNotifications = await notifee.getDisplayedNotifications();
+      return shownNotifications.flatMap(
+        ({ notification }) => notification.id ?? [],
+      );
+    },
+
+    removeShownNotification: id => notifee.cancelDisplayedNotification(id),
     cancelNotification: id => notifee.cancelTriggerNotification(id),
     clearNotifications: () => notifee.cancelAllNotifications(),
     onPress: presses.onPress,

@@ -24,6 +24,8 @@ export interface Scheduler {
   cancelNotification(id: string): Promise<void>;
   getPendingIds(): Promise<string[]>;
   showNotification(notification: LocalNotification): Promise<void>;
+  getShownIds(): Promise<string[]>;
+  removeShownNotification(id: string): Promise<void>;
   /** Removes all pending and shown notifications. */
   clearNotifications(): Promise<void>;
   /** Also reports a tap that launched the app or preceded this subscription. */

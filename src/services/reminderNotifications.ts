@@ -1,6 +1,10 @@
 import { DAY_MS } from '../domain/calendarDate';
 import { getGroupTarget } from '../domain/notificationTarget';
-import { getGroupId, groupReminders } from '../domain/reminders/reminderGroups';
+import {
+  getGroupId,
+  GROUP_ID_PREFIX,
+  groupReminders,
+} from '../domain/reminders/reminderGroups';
 import { createI18n } from '../i18n/createI18n';
 import { createFormatters } from '../i18n/formatters';
 import { formatReminderGroup } from '../i18n/reminderTexts';
@@ -96,5 +100,21 @@ export async function applyReminderSchedule(
     await scheduler
       .scheduleNotification(missing)
       .catch(error => logger.logError('failed to schedule a reminder', error));
+  }
+}
+
+/** Removes each shown reminder that `reminders` lacks, such as a deleted child's. */
+export async function removeObsoleteAlerts(
+  { scheduler }: Pick<AppDependencies, 'scheduler'>,
+  reminders: readonly Reminder[],
+): Promise<void> {
+  const groupIds = reminders.map(getGroupId);
+  const obsoleteIds = (await scheduler.getShownIds()).filter(
+    id =>
+      id.startsWith(GROUP_ID_PREFIX) &&
+      !groupIds.some(groupId => id.startsWith(`${groupId}/`)),
+  );
+  for (const id of obsoleteIds) {
+    await scheduler.removeShownNotification(id);
   }
 }

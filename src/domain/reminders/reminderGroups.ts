@@ -1,7 +1,9 @@
 import type { Reminder, ReminderGroup } from '../../types/reminders';
 
+export const GROUP_ID_PREFIX = 'reminders/';
+
 export function getGroupId({ childId, itemId, fireAt }: Reminder): string {
-  return `reminders/${childId ?? itemId}/${fireAt}`;
+  return `${GROUP_ID_PREFIX}${childId ?? itemId}/${fireAt}`;
 }
 
 /** Keeps the order of `reminders`. */

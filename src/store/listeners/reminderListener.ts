@@ -2,6 +2,7 @@ import { shallowEqual } from 'react-redux';
 
 import {
   applyReminderSchedule,
+  removeObsoleteAlerts,
   type ReminderSchedule,
 } from '../../services/reminderNotifications';
 import type { Unsubscribe } from '../../types/common';
@@ -58,6 +59,7 @@ export function startReminderListener({
       const schedule = selectSchedule(store.getState());
       if (isForced || !shallowEqual(schedule, appliedSchedule)) {
         await applyReminderSchedule(dependencies, schedule);
+        await removeObsoleteAlerts(dependencies, schedule.reminders);
         appliedSchedule = schedule;
       }
     });

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { SessionCancellation } from '../../domain/cancellations';
+import { profileDeleted } from './recordsSlice';
 import { settingsChanged } from './settingsSlice';
 
 /** Bounds each list; far more than a feed holds at one time. */
@@ -80,6 +81,10 @@ export const inboxSlice = createSlice({
       if (payload.cityNoticesOn) {
         state.needsNoticeBaseline = true;
       }
+    });
+    // A reminder's id holds a date, from which the birth date follows.
+    builder.addCase(profileDeleted, (state, { payload: profileId }) => {
+      state.readIds = state.readIds.filter(id => !id.includes(profileId));
     });
   },
   selectors: {

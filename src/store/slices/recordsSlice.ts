@@ -13,6 +13,8 @@ export const recordsSaved =
   createAction<readonly TaggedRecord[]>('records/saved');
 export const recordsDeleted =
   createAction<readonly TaggedRecord[]>('records/deleted');
+/** The payload is the id of a profile whose records are all deleted. */
+export const profileDeleted = createAction<string>('records/profileDeleted');
 
 type Collection = { id: string }[];
 

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { recordsLoaded, recordsSaved } from './recordsSlice';
+import { profileDeleted, recordsLoaded, recordsSaved } from './recordsSlice';
 
 interface UsageState {
   isFirstLaunch: boolean;
@@ -28,6 +28,11 @@ export const usageSlice = createSlice({
     builder
       .addCase(recordsSaved, state => {
         state.isFirstLaunch = false;
+      })
+      .addCase(profileDeleted, (state, { payload: profileId }) => {
+        if (state.selectedProfileId === profileId) {
+          state.selectedProfileId = null;
+        }
       })
       .addCase(recordsLoaded, (state, action) => {
         if (action.payload.records.length > 0) {

@@ -2,9 +2,11 @@ import { v4 as generateUuid } from 'uuid';
 
 import { getAvailableAvatars } from '../../domain/profiles';
 import { getOwnedRecords } from '../../domain/records';
+import { discardExport } from '../../services/backup/createBackupFile';
 import type { CalendarDate } from '../../types/common';
 import type { Child, ChildProfile, Pregnancy } from '../../types/records';
 import { selectChildren, selectPregnancy } from '../selectors/profileSelectors';
+import { profileDeleted } from '../slices/recordsSlice';
 import { profileSelected } from '../slices/usageSlice';
 import type { AppThunk } from '../types';
 import { deleteRecords, saveRecords } from './recordThunks';
@@ -62,11 +64,14 @@ export function convertPregnancy(
 
 /** The profile goes last, so an interrupted deletion leaves no ownerless record. */
 export function deleteProfile(profile: ChildProfile): AppThunk {
-  return (dispatch, getState) =>
-    dispatch(
+  return async (dispatch, getState, dependencies) => {
+    await dispatch(
       deleteRecords([
         ...getOwnedRecords(getState().records, profile.id),
         { kind: 'profile', record: profile },
       ]),
     );
+    dispatch(profileDeleted(profile.id));
+    await discardExport(dependencies);
+  };
 }
