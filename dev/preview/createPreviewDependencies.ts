@@ -25,24 +25,8 @@ import { createBrowserStorage } from './browserStorage';
 import { BrowserDatePicker, BrowserLinearGradient } from './browserViews';
 import { drawSamplePhoto } from './drawSamplePhoto';
 import { BrowserMapView } from './map/BrowserMapView';
+import { PREVIEW_FAULTS } from './previewFaults';
 import type { PreviewParameters } from './previewParameters';
-
-function injectFailure(
-  databases: Databases,
-  failure: PreviewParameters['fail'],
-): void {
-  function rejectCall(): Promise<never> {
-    return Promise.reject(new Error(`injected failure: ${failure}`));
-  }
-  if (failure === 'recordReads') {
-    databases.records.getAllKeys = rejectCall;
-  } else if (failure === 'recordWrites') {
-    databases.records.setMany = rejectCall;
-    databases.records.clear = rejectCall;
-  } else if (failure === 'preferenceReads') {
-    databases.preferences.getItem = rejectCall;
-  }
-}
 
 export async function createPreviewDependencies({
   scenario,
@@ -86,9 +70,8 @@ export async function createPreviewDependencies({
     databases.records = createBrowserStorage('records');
     databases.preferences = createBrowserStorage('preferences');
   }
-  injectFailure(databases, fail);
 
-  return {
+  const dependencies: AppDependencies = {
     ...fakes,
     ...createPollingPushTopics({ appLifecycle, clock: systemClock }),
     appLifecycle,
@@ -107,4 +90,8 @@ export async function createPreviewDependencies({
     LinearGradient: BrowserLinearGradient,
     MapView: map === 'none' ? null : BrowserMapView,
   };
+  if (fail) {
+    await PREVIEW_FAULTS[fail](dependencies);
+  }
+  return dependencies;
 }

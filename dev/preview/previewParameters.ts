@@ -14,7 +14,19 @@ const previewParametersSchema = z.object({
     .optional(),
   language: z.enum(LANGUAGES).optional(),
   fontScale: z.coerce.number<string>().min(1).optional(),
-  fail: z.enum(['recordReads', 'recordWrites', 'preferenceReads']).optional(),
+  fail: z
+    .enum([
+      'recordReads',
+      'recordWrites',
+      'preferenceReads',
+      'extraction',
+      'stalledArchiver',
+      'stalledRecordWrites',
+      'cancelledShare',
+      'damagedRecords',
+      'damagedCache',
+    ])
+    .optional(),
   /** `none` is an Android build without a Maps key. */
   map: z.literal('none').optional(),
 });

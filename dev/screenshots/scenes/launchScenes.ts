@@ -14,4 +14,8 @@ export const LAUNCH_SCENES: Scene[] = [
   },
   { name: 'launch-records-unreadable', query: { fail: 'recordReads' } },
   { name: 'launch-preferences-unreadable', query: { fail: 'preferenceReads' } },
+  {
+    name: 'launch-render-error',
+    query: { scenario: 'family', network: 'offline', fail: 'damagedCache' },
+  },
 ];

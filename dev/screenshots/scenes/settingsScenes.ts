@@ -3,6 +3,7 @@ import { strToU8, zipSync } from 'fflate';
 import { addDays } from '../../../src/domain/calendarDate';
 import { flattenRecords, getPhotoFileNames } from '../../../src/domain/records';
 import {
+  BACKUP_LIMITS,
   MANIFEST_PATH,
   PHOTOS_PATH,
   RECORDS_PATH,
@@ -57,7 +58,7 @@ function buildConflictingBackup({ today, language }: SceneContext): ZipFiles {
   return buildBackupFiles(records, today);
 }
 
-function chooseZip(
+function pickZip(
   buildFiles: (context: SceneContext) => ZipFiles,
   maxByteCount?: number,
 ): Step {
@@ -76,6 +77,13 @@ function chooseZip(
       mimeType: 'application/zip',
       buffer: Buffer.from(bytes),
     });
+  };
+}
+
+/** Picks the file and waits for the preview or the refusal. */
+function chooseZip(...parameters: Parameters<typeof pickZip>): Step {
+  return async context => {
+    await pickZip(...parameters)(context);
     await context.page
       .getByText(context.t('backup.restore.idle.title'))
       .waitFor({ state: 'detached' });
@@ -105,6 +113,7 @@ const confirmDeletion = pressButton(t =>
   t('settings.deleteAll.confirmation.confirm'),
 );
 const chooseFamilyBackup = chooseZip(buildFamilyBackup);
+const EXPORT_STEPS = [openSettings, openExport, pressExport];
 const DELETION_STEPS = [openSettings, pressDeleteAll, pressDeleteAll];
 
 export const SETTINGS_SCENES: Scene[] = [
@@ -146,17 +155,33 @@ export const SETTINGS_SCENES: Scene[] = [
     openSettings,
     openExport,
   ]),
-  buildScene('settings-export-done', FAMILY, [
-    openSettings,
-    openExport,
-    pressExport,
-  ]),
+  buildScene('settings-export-done', FAMILY, EXPORT_STEPS),
   buildScene('settings-export-failed', FAMILY, [
     openSettings,
     openExport,
     blockDownloads,
     pressExport,
   ]),
+  buildScene(
+    'settings-export-busy',
+    { ...FAMILY, fail: 'stalledArchiver' },
+    EXPORT_STEPS,
+  ),
+  buildScene(
+    'settings-export-cancelled',
+    { ...FAMILY, fail: 'cancelledShare' },
+    EXPORT_STEPS,
+  ),
+  buildScene(
+    'settings-export-defects',
+    { ...FAMILY, fail: 'damagedRecords' },
+    EXPORT_STEPS,
+  ),
+  buildScene(
+    'settings-home-unreadable',
+    { ...FAMILY, fail: 'damagedRecords' },
+    [],
+  ),
   buildScene('settings-restore', {}, [openRestore]),
   buildScene('settings-restore-preview', {}, [openRestore, chooseFamilyBackup]),
   buildScene('settings-restore-done', {}, [
@@ -193,6 +218,34 @@ export const SETTINGS_SCENES: Scene[] = [
       [MANIFEST_PATH]: '{"format":"enaga-backup","formatVersion":99}',
     })),
   ]),
+  buildScene('settings-restore-unsafe', {}, [
+    openRestore,
+    chooseZip(() => ({ '../notes.txt': '' })),
+  ]),
+  buildScene('settings-restore-too-large', {}, [
+    openRestore,
+    chooseZip(() => ({
+      [MANIFEST_PATH]: ' '.repeat(BACKUP_LIMITS.textMegabytes * 1e6 + 1),
+    })),
+  ]),
+  buildScene('settings-restore-open-failed', { fail: 'extraction' }, [
+    openRestore,
+    chooseFamilyBackup,
+  ]),
+  buildScene('settings-restore-opening', { fail: 'stalledArchiver' }, [
+    openRestore,
+    pickZip(buildFamilyBackup),
+  ]),
+  buildScene('settings-restore-busy', { fail: 'stalledRecordWrites' }, [
+    openRestore,
+    chooseFamilyBackup,
+    pressRestore,
+  ]),
+  buildScene(
+    'settings-restore-lost-photos',
+    { ...FAMILY, fail: 'damagedRecords' },
+    [openSettings, openRestore, chooseFamilyBackup],
+  ),
   buildScene('settings-delete', FAMILY, [openSettings, pressDeleteAll]),
   buildScene('settings-delete-confirmation', FAMILY, DELETION_STEPS),
   buildScene('settings-delete-done', FAMILY, [
