@@ -36,7 +36,7 @@ test('the doses of one child on one day are one notification', async () => {
   const { phone } = await launchFamily();
   expect(getPendingNotifications(phone)[0]).toMatchObject({
     title: 'Hana: vaccination in a week',
-    body: 'From Thu 4 Mar: Rotavirus (RV1), dose 1 · Hepatitis B, dose 1 · Pneumococcal, dose 1 · 5-in-1, dose 1',
+    body: 'From Thu 4 Mar: Rotavirus (RV1), dose\u00a01 · Hepatitis B, dose\u00a01 · Pneumococcal, dose\u00a01 · 5-in-1, dose\u00a01',
   });
 });
 
