@@ -1,8 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { DAY_MS } from '../../src/domain/calendarDate';
+import { getVisibleTexts } from '../support/cityActions';
 import { buildSystem, NOW } from '../support/factories';
-import { relaunchApp, renderApp } from '../support/renderApp';
+import {
+  createPhone,
+  launchApp,
+  relaunchApp,
+  renderApp,
+} from '../support/renderApp';
 import {
   enterText,
   pressButton,
@@ -50,13 +56,16 @@ describe('list', () => {
     expect(screen.getByText('2 services')).toBeOnTheScreen();
   });
 
-  test('the sort order can be changed', async () => {
-    await openSystems();
+  test('the chosen sort order survives a relaunch', async () => {
+    const phone = await openSystems();
     await pressButton(/^Sort by/);
     await pressRadio('By purpose');
-    expect(
-      screen.getByRole('button', { name: 'Sort by: By purpose' }),
-    ).toBeOnTheScreen();
+    await relaunchApp(phone);
+    await pressTab('City');
+    expect(getVisibleTexts(/^Child /)).toEqual([
+      allowance.title,
+      helpline.title,
+    ]);
   });
 
   test('an untranslated field falls back to the base text', async () => {
@@ -107,6 +116,22 @@ describe('urgent help', () => {
     await pressButton('Urgent help');
     expect(screen.getByText('Child medical line')).toBeOnTheScreen();
     expect(screen.queryByText('Child allowance')).toBeNull();
+  });
+
+  test('calls an ambulance before any content was downloaded', async () => {
+    const phone = await createPhone({ feed });
+    phone.networkMonitor.setOnline(false);
+    await launchApp(phone);
+    await pressButton('Urgent help');
+    await pressButton('Call 119');
+    expect(phone.linkOpener.openedUrls).toEqual(['tel:119']);
+  });
+
+  test('a helpline opens its detail', async () => {
+    await renderApp({ feed });
+    await pressButton('Urgent help');
+    await pressButton('Child medical line');
+    expect(screen.getByText('Contact office')).toBeOnTheScreen();
   });
 
   test('calls a helpline while offline', async () => {

@@ -10,6 +10,7 @@ import { FeedPlaceholder } from '../../components/FeedPlaceholder';
 import { Illustration } from '../../components/Illustration';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { StackScreen } from '../../components/layout/StackScreen';
+import { ListRow } from '../../components/ListRow';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { localizeItem } from '../../domain/localization';
 import { AMBULANCE_PHONE } from '../../domain/phone';
@@ -51,13 +52,14 @@ function HelplineCard({ system }: { system: SupportSystem }): ReactElement {
   const { callPhone } = useExternalApps();
   const { title, summary, phone } = localizeItem(system, useLanguage());
   return (
-    <Card>
-      <AppText role="heading" variant="heading">
-        {title}
-      </AppText>
-      <AppText variant="bodySmall" color="textSecondary">
-        {summary}
-      </AppText>
+    <Card style={styles.helplineCard}>
+      <ListRow
+        title={title}
+        subtitle={summary}
+        onPress={() =>
+          navigation.navigate('SystemDetail', { systemId: system.id })
+        }
+      />
       {phone ? (
         <Button
           icon="phone"
@@ -65,15 +67,6 @@ function HelplineCard({ system }: { system: SupportSystem }): ReactElement {
           onPress={() => callPhone(phone)}
         />
       ) : null}
-      <Button
-        variant="text"
-        isCompact
-        label={t('urgentHelp.details')}
-        accessibilityLabel={`${t('urgentHelp.details')}: ${title}`}
-        onPress={() =>
-          navigation.navigate('SystemDetail', { systemId: system.id })
-        }
-      />
     </Card>
   );
 }
@@ -123,4 +116,5 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
   },
   ambulanceText: { flex: 1 },
+  helplineCard: { gap: 2, paddingTop: SPACING.xs },
 });

@@ -1,7 +1,6 @@
 export const urgentHelp = {
   title: 'Urgent help',
   intro: 'If a life may be in danger, call an ambulance first.',
-  details: 'Details',
   empty: {
     title: 'No helplines listed',
     message:

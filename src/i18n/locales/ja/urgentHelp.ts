@@ -1,7 +1,6 @@
 export const urgentHelp = {
   title: '緊急時の相談',
   intro: '命にかかわるおそれがあるときは、迷わず救急車を呼んでください。',
-  details: 'くわしく見る',
   empty: {
     title: '相談窓口はまだ掲載されていません',
     message: '心配なときは、かかりつけ医にご相談ください。',
