@@ -56,6 +56,17 @@ export const EVENT_SCENES: Scene[] = [
       await context.page.getByRole('searchbox').fill('zeppelin');
     },
   },
+  {
+    name: 'events-other-dates',
+    query,
+    async prepareScreen(context) {
+      const { page, pressControl, t } = context;
+      await openDatesSheet(context);
+      await pressControl('radio', t('events.datePresets.today'));
+      await pressControl('button', t('common.done'));
+      await page.getByRole('searchbox').fill('massage');
+    },
+  },
   { name: 'events-calendar', query, prepareScreen: openCalendar },
   {
     name: 'events-calendar-empty-day',

@@ -1,4 +1,5 @@
 import type { Scene, SceneContext } from '../scene';
+import { openCitySection } from './cityActions';
 
 const query = { scenario: 'family' } as const;
 
@@ -6,7 +7,7 @@ function openSearch({ pressControl, t }: SceneContext): Promise<void> {
   return pressControl('button', t('search.label'));
 }
 
-async function searchFor(
+async function searchKeyword(
   context: SceneContext,
   keyword: string,
 ): Promise<void> {
@@ -14,9 +15,8 @@ async function searchFor(
   await context.page.getByRole('searchbox').fill(keyword);
 }
 
-async function openSaved({ pressControl, t }: SceneContext): Promise<void> {
-  await pressControl('tab', t('common.tabs.City'));
-  await pressControl('tab', t('city.sections.saved'));
+function openSaved(context: SceneContext): Promise<void> {
+  return openCitySection(context, 'saved');
 }
 
 export const SEARCH_SCENES: Scene[] = [
@@ -25,17 +25,17 @@ export const SEARCH_SCENES: Scene[] = [
     name: 'search-results',
     query,
     prepareScreen: context =>
-      searchFor(context, context.t('search.suggestions.advice')),
+      searchKeyword(context, context.t('search.suggestions.advice')),
   },
   {
     name: 'search-vaccine',
     query,
-    prepareScreen: context => searchFor(context, 'bcg'),
+    prepareScreen: context => searchKeyword(context, 'bcg'),
   },
   {
     name: 'search-no-match',
     query,
-    prepareScreen: context => searchFor(context, 'zeppelin'),
+    prepareScreen: context => searchKeyword(context, 'zeppelin'),
   },
   {
     name: 'search-offline-no-cache',

@@ -8,9 +8,10 @@ import { Icon } from '../../components/Icon';
 import { getPlaceLayers } from '../../domain/places';
 import { useFormatters } from '../../i18n/LocaleProvider';
 import { useLayerColors } from '../../theme/mapColors';
-import { RADIUS, SPACING } from '../../theme/metrics';
+import { RADIUS } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 import type { Place } from '../../types/map';
+import { CardHeader } from '../city/CardHeader';
 import { LocationLine } from '../city/LocationLine';
 import { SaveButton } from '../shared/SaveButton';
 import { LayerBadges } from './LayerBadges';
@@ -47,22 +48,21 @@ export const PlaceListCard = memo(function PlaceListCard({
       }
       style={styles.card}
     >
-      <View style={styles.header}>
-        <View style={[styles.thumbnail, { backgroundColor: background }]}>
-          <Icon name={getLayerIcon(layer)} size={28} color={foreground} />
-        </View>
-        <View style={styles.titles}>
-          <AppText variant="bodyBold">
-            <Highlight text={title} />
+      <CardHeader
+        thumbnail={
+          <View style={[styles.thumbnail, { backgroundColor: background }]}>
+            <Icon name={getLayerIcon(layer)} size={28} color={foreground} />
+          </View>
+        }
+        title={title}
+      >
+        {place.dataset === 'events' && (
+          <AppText variant="caption">
+            <Highlight text={venueName} />
           </AppText>
-          {place.dataset === 'events' && (
-            <AppText variant="caption">
-              <Highlight text={venueName} />
-            </AppText>
-          )}
-          <LocationLine>{joinParts([wardName, distance])}</LocationLine>
-        </View>
-      </View>
+        )}
+        <LocationLine>{joinParts([wardName, distance])}</LocationLine>
+      </CardHeader>
       <PlaceSchedule place={place} />
       <LayerBadges place={place} />
     </PressableCard>
@@ -71,12 +71,6 @@ export const PlaceListCard = memo(function PlaceListCard({
 
 const styles = StyleSheet.create({
   card: { padding: 14 },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingRight: SPACING.xxl,
-  },
   thumbnail: {
     width: 52,
     height: 52,
@@ -84,5 +78,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS.small,
   },
-  titles: { flex: 1, gap: 2 },
 });

@@ -43,7 +43,7 @@ function PlaceCard({
   ...routeProps
 }: SelectionCardProps & { place: Place }): ReactElement {
   const { joinParts } = useFormatters();
-  const { title, venueName, address, distance } = usePlaceTexts(place);
+  const { title, address, distance } = usePlaceTexts(place);
   const isRouting = useAppSelector(selectRouteOrigin) !== null;
   return (
     <MapCard
@@ -67,12 +67,7 @@ function PlaceCard({
       <LayerBadges place={place} />
       <PlaceSchedule place={place} />
       {!(isRouting && routeProps.isMapAvailable) && (
-        <LocationLine>
-          {joinParts([
-            distance,
-            place.dataset === 'events' ? venueName : address,
-          ])}
-        </LocationLine>
+        <LocationLine>{joinParts([address, distance])}</LocationLine>
       )}
       {isRouting ? <RouteDetails {...routeProps} /> : <ColocatedPlaces />}
     </MapCard>

@@ -9,7 +9,7 @@ interface PlaceTexts {
   /** Differs from `title` for an event. */
   venueName: string;
   wardName: string;
-  /** Falls back to `wardName`. */
+  /** An event's venue. Otherwise the street address, or `wardName` without one. */
   address: string;
   /** Undefined while the user's location is unknown. */
   distance: string | undefined;
@@ -22,7 +22,7 @@ export function usePlaceTexts(place: Place): PlaceTexts {
 
   if (place.dataset === 'events') {
     const { title, venueName } = localizeItem(place.item, language);
-    return { title, venueName, wardName, address: wardName, distance };
+    return { title, venueName, wardName, address: venueName, distance };
   }
   const { name, address = wardName } = localizeItem(place.item, language);
   return { title: name, venueName: name, wardName, address, distance };

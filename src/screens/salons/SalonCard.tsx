@@ -5,7 +5,6 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { PressableCard } from '../../components/Card';
 import { CoverThumbnail } from '../../components/Cover';
-import { Highlight } from '../../components/Highlight';
 import { localizeItem } from '../../domain/localization';
 import { findNextSession } from '../../domain/salons';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -17,6 +16,7 @@ import { selectCityTime } from '../../store/slices/clockSlice';
 import { SPACING } from '../../theme/metrics';
 import type { CalendarDate } from '../../types/common';
 import type { Salon } from '../../types/feed';
+import { CardHeader } from '../city/CardHeader';
 import { LocationLine } from '../city/LocationLine';
 import { SaveButton } from '../shared/SaveButton';
 import { getSalonArt } from './salonArt';
@@ -60,20 +60,19 @@ export const SalonCard = memo(function SalonCard({
       }
       style={[styles.card, style]}
     >
-      <View style={styles.header}>
-        <CoverThumbnail
-          art={getSalonArt(salon)}
-          isMuted={session?.status === 'cancelled'}
-        />
-        <View style={styles.titles}>
-          <AppText variant="bodyBold">
-            <Highlight text={name} />
-          </AppText>
-          <LocationLine>
-            {joinParts([getWardName(salon.ward), distanceText])}
-          </LocationLine>
-        </View>
-      </View>
+      <CardHeader
+        thumbnail={
+          <CoverThumbnail
+            art={getSalonArt(salon)}
+            isMuted={session?.status === 'cancelled'}
+          />
+        }
+        title={name}
+      >
+        <LocationLine>
+          {joinParts([getWardName(salon.ward), distanceText])}
+        </LocationLine>
+      </CardHeader>
       {session ? (
         <View style={styles.session}>
           <SessionText session={session} variant="label">
@@ -92,13 +91,6 @@ export const SalonCard = memo(function SalonCard({
 
 const styles = StyleSheet.create({
   card: { justifyContent: 'space-between', gap: 10, padding: 14 },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingRight: SPACING.xxl,
-  },
-  titles: { flex: 1, gap: 2 },
   session: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -72,7 +72,12 @@ function SalonDetail({ salon, feedStatus }: SalonDetailProps): ReactElement {
     <DetailScreen
       art={getSalonArt(salon)}
       title={salon.name}
-      badges={<Badge tone="primary" label={t('salons.kind')} />}
+      badges={
+        <>
+          <Badge tone="primary" label={t('salons.kind')} />
+          <Badge tone="neutral" label={getWardName(salon.ward)} />
+        </>
+      }
       feedStatus={feedStatus}
       headerControls={
         <>

@@ -6,7 +6,7 @@ import { AppText } from '../../components/AppText';
 import { PressableCard } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { getRegionAtZoom, STREET_ZOOM } from '../../domain/mapRegion';
-import { getPlaceLayers } from '../../domain/places';
+import { getPlaceLayers, toPlaceReference } from '../../domain/places';
 import { useFormatters } from '../../i18n/LocaleProvider';
 import { useDependencies } from '../../ports/dependencies';
 import { useAppSelector } from '../../store/hooks';
@@ -68,32 +68,33 @@ function StaticMap({ place, venueName }: StaticMapProps): ReactElement | null {
   );
 }
 
-/** A static map of `place` with its name and address. Opens it on the Map tab. */
+/** A static map of `place` with its address. Opens it on the Map tab. */
 export function PlaceMapCard({ place }: { place: Place }): ReactElement {
   const { t } = useTranslation();
   const { MapView } = useDependencies();
   const showOnMap = useShowOnMap();
   const { joinParts } = useFormatters();
-  const { venueName, address, distance } = usePlaceTexts(place);
+  const { venueName, wardName, address, distance } = usePlaceTexts(place);
 
   return (
     <PressableCard
-      onPress={() =>
-        showOnMap({ dataset: place.dataset, itemId: place.item.id })
-      }
+      onPress={() => showOnMap(toPlaceReference(place))}
       style={styles.card}
     >
       <StaticMap place={place} venueName={venueName} />
       <View style={styles.caption}>
-        <View style={styles.texts}>
-          <AppText variant="bodyBold">{venueName}</AppText>
+        <AppText variant="bodyBold">{address}</AppText>
+        <View style={styles.details}>
           <AppText variant="caption" color="textSecondary">
-            {joinParts([distance, address])}
+            {joinParts([
+              place.dataset === 'events' ? wardName : undefined,
+              distance,
+            ])}
+          </AppText>
+          <AppText variant="label" color="primary">
+            {t(MapView ? 'map.showOnMap' : 'map.directions')}
           </AppText>
         </View>
-        <AppText variant="label" color="primary">
-          {t(MapView ? 'map.showOnMap' : 'map.directions')}
-        </AppText>
       </View>
     </PressableCard>
   );
@@ -109,12 +110,12 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     padding: SPACING.lg,
   },
-  caption: {
+  caption: { gap: 2, padding: 14 },
+  details: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.sm,
-    padding: 14,
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
 });

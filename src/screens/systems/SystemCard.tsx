@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Badge, BadgeRow } from '../../components/Badge';
@@ -11,8 +10,8 @@ import { useAgeBandTexts } from '../../hooks/useAgeBandTexts';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useWards } from '../../hooks/useWards';
 import { useLanguage } from '../../i18n/LocaleProvider';
-import { SPACING } from '../../theme/metrics';
 import type { SupportSystem } from '../../types/feed';
+import { CardHeader } from '../city/CardHeader';
 import { SaveButton } from '../shared/SaveButton';
 import { PurposeBadges } from './PurposeBadges';
 import { getSystemArt } from './systemArt';
@@ -41,12 +40,10 @@ export const SystemCard = memo(function SystemCard({
         />
       }
     >
-      <View style={styles.header}>
-        <CoverThumbnail art={getSystemArt(system)} />
-        <AppText variant="bodyBold" style={styles.title}>
-          <Highlight text={title} />
-        </AppText>
-      </View>
+      <CardHeader
+        thumbnail={<CoverThumbnail art={getSystemArt(system)} />}
+        title={title}
+      />
       {summary ? (
         <AppText variant="bodySmall" color="textSecondary">
           <Highlight text={summary} />
@@ -59,14 +56,4 @@ export const SystemCard = memo(function SystemCard({
       </BadgeRow>
     </PressableCard>
   );
-});
-
-const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingRight: SPACING.xxl,
-  },
-  title: { flex: 1 },
 });
