@@ -29,41 +29,38 @@ export function PhotoSourceTiles({
     { backgroundColor: colors.surface, borderColor: colors.decorative },
   ];
   return (
-    <View style={styles.tiles}>
-      {isImporting ? (
-        <View style={tileStyle}>
-          <ActivityIndicator
-            aria-label={t('diary.photos.importing')}
-            color={colors.primary}
-          />
-        </View>
-      ) : (
-        PHOTO_SOURCE_BUTTONS.map(({ source, icon }) => (
-          <Touchable
-            key={source}
-            onPress={() => onSelect(source)}
-            style={tileStyle}
-          >
-            <Icon name={icon} size={24} color={colors.primary} />
-            <AppText variant="bodySmall" color="primary">
-              {t(`common.photoSources.${source}`)}
-            </AppText>
-          </Touchable>
-        ))
-      )}
+    <View style={styles.cell}>
+      <View style={styles.row}>
+        {isImporting ? (
+          <View style={tileStyle}>
+            <ActivityIndicator
+              accessibilityLabel={t('diary.photos.importing')}
+              color={colors.primary}
+            />
+          </View>
+        ) : (
+          PHOTO_SOURCE_BUTTONS.map(({ source, icon }) => (
+            <Touchable
+              key={source}
+              onPress={() => onSelect(source)}
+              style={tileStyle}
+            >
+              <Icon name={icon} size={24} color={colors.primary} />
+              <AppText variant="bodySmall" color="primary">
+                {t(`common.photoSources.${source}`)}
+              </AppText>
+            </Touchable>
+          ))
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tiles: {
-    flexGrow: 1,
-    flexBasis: '57%',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: SPACING.sm,
-    padding: SPACING.xs,
-  },
+  cell: { flexGrow: 1, flexBasis: '57%', padding: SPACING.xs },
+  // Fills `cell`, because Yoga resolves a percentage `minWidth` against the row's parent.
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   tile: {
     flexGrow: 1,
     alignItems: 'center',
