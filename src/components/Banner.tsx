@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import type { Tone } from '../theme/colors';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/metrics';
@@ -23,6 +23,14 @@ export function Banner({
   action,
 }: BannerProps): ReactElement {
   const { foreground: color, background } = useTheme().tones[tone];
+
+  // iOS has no live regions, so the outcome of an action is announced explicitly.
+  useEffect(() => {
+    if (tone === 'error' || tone === 'success') {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message, tone]);
+
   return (
     <View
       aria-live="polite"

@@ -34,7 +34,8 @@ export function SwitchRow({
         <ListRow {...rowProps} />
       </Pressable>
       <Switch
-        aria-label={rowProps.title}
+        // A native `Switch` ignores `aria-label`.
+        accessibilityLabel={rowProps.title}
         value={isOn}
         disabled={isDisabled}
         onValueChange={onChange}

@@ -6,7 +6,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { AccessibilityInfo, Animated, StyleSheet } from 'react-native';
+import { Animated, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SCREEN_MARGIN, SHADOWS, SPACING } from '../../theme/metrics';
@@ -51,7 +51,6 @@ export function ToastProvider({
     if (!toast) {
       return undefined;
     }
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(
       () => setToast(null),
       TOAST_STYLES[toast.tone].durationMs,

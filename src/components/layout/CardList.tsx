@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import {
   FlashList,
   type FlashListProps,
@@ -28,6 +29,7 @@ export function CardList<Item>({
   ...listProps
 }: CardListProps<Item>): ReactElement {
   const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
