@@ -33,6 +33,26 @@ body {
   height: 100%;
 }
 
+/*
+ * A phone keeps the layout of an inactive screen. Without it, a list measures
+ * its rows as 0 points high and mounts all of them.
+ */
+#root [style*='display: none'] {
+  display: flex !important;
+}
+
+/* Unlike a covered native view, a covered element can still be focused. */
+#root [style*='display: none'],
+#root [style*='display: none'] * {
+  visibility: hidden !important;
+}
+
+@media (prefers-reduced-motion) {
+  #root [aria-hidden='true'][style*='visibility: visible'] {
+    visibility: hidden !important;
+  }
+}
+
 /* A phone shows neither scrollbars nor an outline around the focused input. */
 * {
   scrollbar-width: none;

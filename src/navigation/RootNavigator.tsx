@@ -54,6 +54,9 @@ export function RootNavigator(): ReactElement {
           headerShown: false,
           cardStyle: styles.card,
           animation: isMotionReduced ? 'none' : undefined,
+          // Without an animation, a detached screen gets `display: 'none'`. Its
+          // list would measure each row as 0 points high and mount all of them.
+          detachPreviousScreen: !isMotionReduced,
         }}
       >
         {isFirstLaunch ? (
