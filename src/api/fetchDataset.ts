@@ -1,4 +1,4 @@
-import type * as z from 'zod';
+import * as z from 'zod';
 
 import type { Dataset, Feed } from '../types/feed';
 import type { ApiClient } from './apiClient';
@@ -41,7 +41,8 @@ export async function fetchDataset<D extends Dataset>(
   if (response.status !== 200) {
     throw new Error(`GET /feed/${dataset} returned status ${response.status}`);
   }
-  const { items } = RESPONSE_SCHEMAS[dataset].parse(response.data);
+  // Validation blocks the interface; a compiled schema is several times faster.
+  const { items } = z.compile(RESPONSE_SCHEMAS[dataset]).parse(response.data);
   const etag: unknown = response.headers.etag;
   return { items, etag: typeof etag === 'string' ? etag : null };
 }

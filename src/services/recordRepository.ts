@@ -14,11 +14,13 @@ const RECORD_SCHEMA_VERSION = 1;
 /** Older Android versions bind at most 999 SQL variables, one per key. */
 export const MAX_BATCH_SIZE = 500;
 
-const storedRecordSchema = z.object({
-  schemaVersion: z.literal(RECORD_SCHEMA_VERSION),
-  kind: z.enum(RECORD_KINDS),
-  record: z.unknown(),
-});
+const storedRecordSchema = z.compile(
+  z.object({
+    schemaVersion: z.literal(RECORD_SCHEMA_VERSION),
+    kind: z.enum(RECORD_KINDS),
+    record: z.unknown(),
+  }),
+);
 
 export interface StoredRecords {
   records: TaggedRecord[];

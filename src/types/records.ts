@@ -62,17 +62,20 @@ const pregnancySchema = z.object({
 
 export const RECORD_SCHEMAS = {
   profile: z.discriminatedUnion('kind', [childSchema, pregnancySchema]),
-  diaryEntry: z.object({
-    id: idSchema,
-    childId: idSchema,
-    date: calendarDateSchema,
-    type: z.enum(DIARY_ENTRY_TYPES),
-    text: z.string(),
-    heightCm: z.number().optional(),
-    weightKg: z.number().optional(),
-    photoUris: z.array(photoFileNameSchema),
-    updatedAt: dateTimeSchema,
-  }),
+  // Compiled, because each launch validates thousands of entries.
+  diaryEntry: z.compile(
+    z.object({
+      id: idSchema,
+      childId: idSchema,
+      date: calendarDateSchema,
+      type: z.enum(DIARY_ENTRY_TYPES),
+      text: z.string(),
+      heightCm: z.number().optional(),
+      weightKg: z.number().optional(),
+      photoUris: z.array(photoFileNameSchema),
+      updatedAt: dateTimeSchema,
+    }),
+  ),
   pregWeight: z.object({
     id: idSchema,
     profileId: idSchema,
