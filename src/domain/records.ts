@@ -44,6 +44,20 @@ export function getRecordKey({ kind, record }: TaggedRecord): string {
   return `${kind}:${record.id}`;
 }
 
+/** Returns the records of `collections` that saving `records` would replace. */
+export function getReplacedRecords(
+  collections: RecordCollections,
+  records: readonly TaggedRecord[],
+): TaggedRecord[] {
+  const saved = groupRecords(records);
+  return RECORD_KINDS.filter(kind => saved[kind].length > 0).flatMap(kind => {
+    const savedIds = new Set(saved[kind].map(({ id }) => id));
+    return collections[kind]
+      .filter(({ id }) => savedIds.has(id))
+      .map(record => ({ kind, record }) as TaggedRecord);
+  });
+}
+
 /** Returns the id of the profile that the record belongs to, if any. */
 export function getOwnerId({ record }: TaggedRecord): string | undefined {
   if ('childId' in record) {

@@ -1,5 +1,9 @@
 import { splitIntoBatches } from '../../domain/collections';
-import { flattenRecords, getPhotoFileNames } from '../../domain/records';
+import {
+  flattenRecords,
+  getPhotoFileNames,
+  getReplacedRecords,
+} from '../../domain/records';
 import { removeOrphanPhotos, removePhotos } from '../../services/photoFiles';
 import {
   MAX_BATCH_SIZE,
@@ -8,7 +12,6 @@ import {
   writeRecords,
 } from '../../services/recordRepository';
 import type { TaggedRecord } from '../../types/records';
-import { selectRecordById } from '../selectors/recordSelectors';
 import {
   recordsDeleted,
   recordsLoaded,
@@ -39,25 +42,21 @@ export function loadRecords(): AppThunk {
   };
 }
 
-/** Returns the photos of the stored version that `tagged` no longer refers to. */
-function getDroppedPhotos(state: RootState, tagged: TaggedRecord): string[] {
-  const storedRecord = selectRecordById(state, tagged.kind, tagged.record.id);
-  if (!storedRecord) {
-    return [];
-  }
-  const currentPhotos = getPhotoFileNames(tagged);
-  return getPhotoFileNames({
-    ...tagged,
-    record: storedRecord,
-  } as TaggedRecord).filter(fileName => !currentPhotos.includes(fileName));
+/** Returns the photos of the stored versions that `records` no longer refer to. */
+function getDroppedPhotos(
+  state: RootState,
+  records: readonly TaggedRecord[],
+): string[] {
+  const currentPhotos = new Set(records.flatMap(getPhotoFileNames));
+  return getReplacedRecords(state.records, records)
+    .flatMap(getPhotoFileNames)
+    .filter(fileName => !currentPhotos.has(fileName));
 }
 
 /** Inserts or replaces `records`. Rejects, with nothing changed, when the write fails. */
 export function saveRecords(records: readonly TaggedRecord[]): AppThunk {
   return async (dispatch, getState, dependencies) => {
-    const droppedPhotos = records.flatMap(record =>
-      getDroppedPhotos(getState(), record),
-    );
+    const droppedPhotos = getDroppedPhotos(getState(), records);
     await writeRecords(dependencies.databases.records, records);
     dispatch(recordsSaved(records));
     await removePhotos(dependencies, droppedPhotos);
