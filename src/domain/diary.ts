@@ -1,5 +1,4 @@
 import type { DiaryEntry, DiaryEntryType } from '../types/records';
-import { sortBy } from './collections';
 import { createSearch } from './search';
 
 export const MAX_ENTRY_TEXT_LENGTH = 1000;
@@ -29,7 +28,11 @@ export function filterEntries(
 export function sortNewestFirst<Item extends Pick<DiaryEntry, 'id' | 'date'>>(
   records: readonly Item[],
 ): Item[] {
-  return sortBy(records, record => record.date + record.id, 'descending');
+  // `sortBy` would build a key for each of thousands of entries after each save.
+  return [...records].sort((first, second) => {
+    const field = first.date === second.date ? 'id' : 'date';
+    return first[field] < second[field] ? 1 : -1;
+  });
 }
 
 /** True when `entry` is in another month than the entry listed before it. */

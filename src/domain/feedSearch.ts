@@ -13,7 +13,12 @@ function getTextsInAllLanguages<Field extends string>(
   item: Translatable & Partial<Record<Field, string>>,
   fields: Field[],
 ): (string | undefined)[] {
-  return fields.flatMap(field => [item[field], item.translations?.en?.[field]]);
+  // The first keystroke runs this for every item, and `flatMap` is much slower.
+  const texts: (string | undefined)[] = [];
+  for (const field of fields) {
+    texts.push(item[field], item.translations?.en?.[field]);
+  }
+  return texts;
 }
 
 export const searchSystems = createSearch<SupportSystem>(system =>
