@@ -68,12 +68,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: SPACING.sm,
   },
-  message: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: '60%',
-    paddingVertical: SPACING.md,
-  },
+  // No `flexShrink`: Yoga would ignore the basis, and the row would not wrap.
+  message: { flexGrow: 1, flexBasis: '60%', paddingVertical: SPACING.md },
   action: {
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,

@@ -136,7 +136,8 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     rowGap: SPACING.xs,
   },
-  texts: { flexGrow: 1, flexShrink: 1 },
+  // No `flexShrink`: Yoga would ignore the basis, and the row would not wrap.
+  texts: { flexGrow: 1, maxWidth: '100%' },
   group: { gap: 0, paddingVertical: 2, paddingHorizontal: 14 },
   divided: { borderTopWidth: 1 },
 });

@@ -106,7 +106,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingVertical: SPACING.xs,
   },
-  name: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.xs },
+  // No `flexShrink`: Yoga would ignore the basis, and the row would not wrap.
+  name: { flexGrow: 1, maxWidth: '100%', paddingVertical: SPACING.xs },
   // Four columns, so that the first doses line up.
   doses: { flexDirection: 'row', flexWrap: 'wrap', width: 4 * MIN_TOUCH_SIZE },
   target: {
