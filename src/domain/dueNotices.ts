@@ -54,7 +54,8 @@ function getChildNotices(
     ...vaccines
       .flatMap(scheduled => getNextDose(scheduled) ?? [])
       .filter(
-        dose => dose.canBeUrged && getDoseStatus(dose, today) !== 'outOfSeason',
+        dose =>
+          dose.isRemindable && getDoseStatus(dose, today) !== 'outOfSeason',
       )
       .map(dose => ({ ...dose, child, kind: 'vaccine' as const })),
     ...checkups
@@ -90,7 +91,7 @@ export function getOlderDoses(
       .filter(
         dose =>
           dose.isPresumedGiven ||
-          (dose.canBeUrged && isLongPast(dose.targetDate, today)),
+          (dose.isRemindable && isLongPast(dose.targetDate, today)),
       )
       .map(() => child),
   );

@@ -46,39 +46,39 @@ describe('targetDate', () => {
   });
 });
 
-describe('canBeUrged', () => {
+describe('isRemindable', () => {
   test('is false for a recorded dose', () => {
     const records = [buildDoseRecord('bcg', 1, 153)];
     expect(
-      getScheduledDose('bcg', 1, { ageDays: 160, records }).canBeUrged,
+      getScheduledDose('bcg', 1, { ageDays: 160, records }).isRemindable,
     ).toBe(false);
   });
 
   test('is false for a dose before a recorded one', () => {
     const records = [buildDoseRecord('hepatitis_b', 2, 90)];
     expect(
-      getScheduledDose('hepatitis_b', 1, { ageDays: 90, records }).canBeUrged,
+      getScheduledDose('hepatitis_b', 1, { ageDays: 90, records }).isRemindable,
     ).toBe(false);
   });
 
   test('is not affected by a sibling’s record', () => {
     const records = [{ ...buildDoseRecord('bcg', 1, 153), childId: 'sibling' }];
     expect(
-      getScheduledDose('bcg', 1, { ageDays: 160, records }).canBeUrged,
+      getScheduledDose('bcg', 1, { ageDays: 160, records }).isRemindable,
     ).toBe(true);
   });
 
   test('is false for an exempt vaccine', () => {
     expect(
       getScheduledDose('bcg', 1, { ageDays: 160, exemptVaccineIds: ['bcg'] })
-        .canBeUrged,
+        .isRemindable,
     ).toBe(false);
   });
 
   test('is true for an overdue dose that allows catch-up', () => {
     expect(getScheduledDose('bcg', 1, { ageDays: 400 })).toMatchObject({
       state: 'overdue',
-      canBeUrged: true,
+      isRemindable: true,
     });
   });
 });
@@ -86,7 +86,7 @@ describe('canBeUrged', () => {
 describe('a vaccine without catch-up', () => {
   test('is remindable on its last day', () => {
     expect(
-      getScheduledDose('rotavirus_rv1', 1, { ageDays: 104 }).canBeUrged,
+      getScheduledDose('rotavirus_rv1', 1, { ageDays: 104 }).isRemindable,
     ).toBe(true);
   });
 
@@ -97,7 +97,7 @@ describe('a vaccine without catch-up', () => {
         getScheduledDose('rotavirus_rv1', doseIndex, { ageDays: 105 }),
       ).toMatchObject({
         hasPeriodEnded: true,
-        canBeUrged: false,
+        isRemindable: false,
       });
     },
   );
@@ -106,7 +106,7 @@ describe('a vaccine without catch-up', () => {
     const records = [buildDoseRecord('rotavirus_rv1', 1, 100)];
     expect(
       getScheduledDose('rotavirus_rv1', 2, { ageDays: 130, records })
-        .canBeUrged,
+        .isRemindable,
     ).toBe(true);
   });
 
@@ -114,7 +114,7 @@ describe('a vaccine without catch-up', () => {
     const records = [buildDoseRecord('rotavirus_rv5', 2, 95)];
     expect(
       getScheduledDose('rotavirus_rv5', 3, { ageDays: 123, records })
-        .canBeUrged,
+        .isRemindable,
     ).toBe(true);
   });
 
@@ -128,7 +128,7 @@ describe('a vaccine without catch-up', () => {
 
   test('is not remindable for a date after an unrecorded first dose closes', () => {
     const options = { ageDays: 60, exemptVaccineIds: ['rotavirus_rv1'] };
-    expect(getScheduledDose('rotavirus_rv5', 3, options).canBeUrged).toBe(
+    expect(getScheduledDose('rotavirus_rv5', 3, options).isRemindable).toBe(
       false,
     );
   });

@@ -125,11 +125,11 @@ describe('for any records and age', () => {
 
   test('a dose without catch-up is never remindable past its last day', () => {
     expectNoDose(
-      ({ vaccine, canBeUrged, targetDate, window }, _records, today) => {
+      ({ vaccine, isRemindable, targetDate, window }, _records, today) => {
         const { maxDate = '9999-12-31' } = window;
         return (
           vaccine.allowsCatchUp === false &&
-          canBeUrged &&
+          isRemindable &&
           (targetDate > maxDate || today > maxDate)
         );
       },

@@ -6,7 +6,7 @@ import { addDays, toCalendarDate } from '../calendarDate';
 import { buildCheckupSchedule } from '../checkups';
 import { toCityTime } from '../cityTime';
 import { localizeItem } from '../localization';
-import { buildVaccineSchedule, type ScheduledDose } from '../vaccines/schedule';
+import { buildVaccineSchedule } from '../vaccines/schedule';
 import { isInSeason } from '../vaccines/season';
 
 const VACCINE_LEAD_DAYS = 7;
@@ -17,13 +17,6 @@ export interface PlanInput {
   feed: Pick<Feed, 'vaccines' | 'checkups' | 'events'>;
   language: Language;
   cityUtcOffsetMinutes: number;
-}
-
-/** An unrecorded dose before a recorded one was evidently given. */
-function omitGivenDoses(doses: readonly ScheduledDose[]): ScheduledDose[] {
-  return doses.filter((_, index) =>
-    doses.slice(index).every(({ record }) => !record),
-  );
 }
 
 function planVaccineReminders(
@@ -38,8 +31,8 @@ function planVaccineReminders(
     exemptions: records.vaccineExemption,
     today,
   })
-    .flatMap(({ doses }) => omitGivenDoses(doses))
-    .filter(({ canBeUrged }) => canBeUrged)
+    .flatMap(({ doses }) => doses)
+    .filter(({ isRemindable }) => isRemindable)
     .flatMap(({ vaccine, dose, targetDate }) =>
       [addDays(targetDate, -VACCINE_LEAD_DAYS), targetDate]
         .filter(fireDate => isInSeason(vaccine, fireDate))

@@ -92,7 +92,7 @@ export function getRoutineProgress(
     totalCount: doses.length,
     dueNowCount: routine
       .map(getNextDose)
-      .filter(dose => dose?.canBeUrged && isDueNow(dose, today)).length,
+      .filter(dose => dose?.isRemindable && isDueNow(dose, today)).length,
   };
 }
 

@@ -41,7 +41,7 @@ export interface ScheduledDose {
   /** The vaccine allows no catch-up, and it is too late for this dose or an earlier one. */
   hasPeriodEnded: boolean;
   /** When false, the dose gets no reminder and is never counted as due. */
-  canBeUrged: boolean;
+  isRemindable: boolean;
 }
 
 export interface ScheduledVaccine {
@@ -167,7 +167,7 @@ function scheduleDoses(
       ),
       targetDate,
       hasPeriodEnded,
-      canBeUrged:
+      isRemindable:
         isCounted && !isGiven && !hasPeriodEnded && isOpenOnTargetDate,
     });
   }
