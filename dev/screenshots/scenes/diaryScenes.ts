@@ -1,128 +1,77 @@
+import type { Language } from '../../../src/types/common';
 import type { DiaryEntryType } from '../../../src/types/records';
-import type { Scene, SceneContext } from '../scene';
+import type { Scene } from '../scene';
 import { fillField, openDiary, openNewChildDiary } from './diarySceneSteps';
+import { buildScene, pressButton, scrollBy, type Step } from './sceneSteps';
 
-const query = { scenario: 'family' } as const;
+const FAMILY = { scenario: 'family' } as const;
 
-async function searchDiary(
-  context: SceneContext,
-  keyword: string,
-): Promise<void> {
-  await openDiary(context);
-  await context.pressControl('button', context.t('diary.timeline.openSearch'));
-  await context.page.getByRole('searchbox').fill(keyword);
+function searchDiary(keywords: Record<Language, string>): Step {
+  return async ({ language, page, pressControl, t }) => {
+    await pressControl('button', t('diary.timeline.openSearch'));
+    await page.getByRole('searchbox').fill(keywords[language]);
+  };
 }
 
-async function openNewEntry(context: SceneContext): Promise<void> {
-  await openDiary(context);
-  await context.pressControl('button', context.t('diary.addEntry'));
+function openNewestEntry(type: DiaryEntryType): Step {
+  return pressButton(t => new RegExp(`^${t(`diary.types.${type}`)}`));
 }
 
-async function openNewestEntry(
-  context: SceneContext,
-  type: DiaryEntryType,
-): Promise<void> {
-  await openDiary(context);
-  await context.pressControl(
-    'button',
-    new RegExp(`^${context.t(`diary.types.${type}`)}`),
-  );
-}
+const openNewEntry = pressButton(t => t('diary.addEntry'));
+const pressSave = pressButton(t => t('common.save'));
 
 export const DIARY_SCENES: Scene[] = [
-  { name: 'diary-timeline', query, prepareScreen: openDiary },
-  {
-    name: 'diary-timeline-scrolled',
-    query,
-    async prepareScreen(context) {
-      await openDiary(context);
-      await context.scrollContent(540);
-    },
-  },
-  {
-    name: 'diary-timeline-large',
-    query: { scenario: 'large' },
-    prepareScreen: openDiary,
-  },
-  {
-    name: 'diary-timeline-empty',
-    prepareScreen: context => openNewChildDiary(context, 2),
-  },
-  {
-    name: 'diary-no-profile',
-    async prepareScreen(context) {
-      await context.pressControl('button', context.t('launch.skip'));
-      await openDiary(context);
-    },
-  },
-  {
-    name: 'diary-search',
-    query,
-    prepareScreen: context =>
-      searchDiary(context, { en: 'first', ja: 'はじめて' }[context.language]),
-  },
-  {
-    name: 'diary-search-no-match',
-    query,
-    prepareScreen: context => searchDiary(context, 'zebra'),
-  },
-  {
-    name: 'diary-photo-viewer',
-    query,
-    async prepareScreen(context) {
-      await openDiary(context);
-      await context.pressControl(
-        'button',
-        context.t('diary.photos.open', { photoNumber: 2, photoCount: 2 }),
-      );
-    },
-  },
-  { name: 'diary-editor-new', query, prepareScreen: openNewEntry },
-  {
-    name: 'diary-editor-milestone',
-    query,
-    async prepareScreen(context) {
-      const { pressControl, t } = context;
-      await openNewEntry(context);
-      await pressControl('radio', t('diary.types.milestone'));
-      await pressControl('button', t('common.photoSources.library'));
-      await pressControl('checkbox', t('diary.milestones.laughed'));
-    },
-  },
-  {
-    name: 'diary-editor-illness',
-    query,
-    prepareScreen: context => openNewestEntry(context, 'illness'),
-  },
-  {
-    name: 'diary-editor-errors',
-    query: { ...query, deny: 'camera' },
-    async prepareScreen(context) {
-      const { pressControl, t } = context;
-      await openNewEntry(context);
-      await pressControl('button', t('common.photoSources.camera'));
-      await fillField(context, t('diary.measures.weight'), '55');
-      await pressControl('button', t('common.save'));
-      await context.scrollContent(1000);
-    },
-  },
-  {
-    name: 'diary-editor-save-failed',
-    query: { ...query, fail: 'recordWrites' },
-    async prepareScreen(context) {
-      await openNewestEntry(context, 'milestone');
-      await context.pressControl('button', context.t('common.save'));
-    },
-  },
-  {
-    name: 'diary-editor-delete',
-    query,
-    async prepareScreen(context) {
-      await openNewestEntry(context, 'milestone');
-      await context.pressControl(
-        'button',
-        context.t('diary.editor.delete.action'),
-      );
-    },
-  },
+  buildScene('diary-timeline', FAMILY, [openDiary]),
+  buildScene('diary-timeline-scrolled', FAMILY, [openDiary, scrollBy(540)]),
+  buildScene('diary-timeline-large', { scenario: 'large' }, [openDiary]),
+  buildScene('diary-timeline-empty', {}, [
+    context => openNewChildDiary(context, 2),
+  ]),
+  buildScene('diary-no-profile', {}, [
+    pressButton(t => t('launch.skip')),
+    openDiary,
+  ]),
+  buildScene('diary-search', FAMILY, [
+    openDiary,
+    searchDiary({ en: 'first', ja: 'はじめて' }),
+  ]),
+  buildScene('diary-search-no-match', FAMILY, [
+    openDiary,
+    searchDiary({ en: 'zebra', ja: 'しまうま' }),
+  ]),
+  buildScene('diary-photo-viewer', FAMILY, [
+    openDiary,
+    pressButton(t => t('diary.photos.open', { photoNumber: 2, photoCount: 2 })),
+  ]),
+  buildScene('diary-editor-new', FAMILY, [openDiary, openNewEntry]),
+  buildScene('diary-editor-milestone', FAMILY, [
+    openDiary,
+    openNewEntry,
+    ({ pressControl, t }) => pressControl('radio', t('diary.types.milestone')),
+    pressButton(t => t('common.photoSources.library')),
+    ({ pressControl, t }) =>
+      pressControl('checkbox', t('diary.milestones.laughed')),
+  ]),
+  buildScene('diary-editor-illness', FAMILY, [
+    openDiary,
+    openNewestEntry('illness'),
+  ]),
+  buildScene('diary-editor-errors', { ...FAMILY, deny: 'camera' }, [
+    openDiary,
+    openNewEntry,
+    pressButton(t => t('common.photoSources.camera')),
+    context => fillField(context, context.t('diary.measures.weight'), '55'),
+    pressSave,
+    scrollBy(1000),
+  ]),
+  buildScene('diary-editor-save-failed', { ...FAMILY, fail: 'recordWrites' }, [
+    openDiary,
+    openNewestEntry('milestone'),
+    pressSave,
+  ]),
+  buildScene('diary-editor-delete', FAMILY, [
+    openDiary,
+    openNewestEntry('milestone'),
+    pressButton(t => t('diary.editor.delete.action')),
+  ]),
 ];
