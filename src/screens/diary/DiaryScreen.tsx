@@ -28,6 +28,7 @@ function NoProfileState(): ReactElement {
           }}
           secondaryAction={{
             label: t('profiles.add.pregnancy'),
+            icon: 'plus',
             onPress: () => navigation.navigate('PregnancyEditor'),
           }}
         />

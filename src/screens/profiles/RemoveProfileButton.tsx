@@ -38,7 +38,7 @@ export function RemoveProfileButton({
           name: profile.name,
         }),
         message: contents
-          ? `${t('profiles.remove.alsoRemoved', { records: contents })}\n${consequence}`
+          ? `${t('profiles.remove.alsoRemoved', { records: contents })}\n\n${consequence}`
           : consequence,
         confirmLabel: t(`profiles.remove.${profile.kind}.confirm`),
         isDestructive,

@@ -1,7 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '../../theme/metrics';
+
+/** At the default text size. */
+const MIN_TEXT_WIDTH = 120;
 
 interface ActionRowProps {
   children: ReactNode;
@@ -10,9 +13,10 @@ interface ActionRowProps {
 }
 
 export function ActionRow({ children, button }: ActionRowProps): ReactElement {
+  const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={styles.row}>
-      <View style={styles.texts}>{children}</View>
+      <View style={[styles.texts, { flexBasis }]}>{children}</View>
       {button}
     </View>
   );

@@ -82,20 +82,27 @@ export function VaccineHistoryScreen({
   const { childId } = route.params;
   const { child, vaccines } = useScheduleSnapshot(childId);
   const history = useAppSelector(state => selectVaccineHistory(state, child));
-  const visitAction = {
-    label: t('vaccines.visit.title'),
-    onPress: () => navigation.navigate('VisitEditor', { childId }),
-  };
   return (
     <StackScreen
       title={t('vaccines.history.childTitle', { name: child.name })}
       footer={
-        <Button
-          variant="secondary"
-          icon="plus"
-          label={t('vaccines.other.add')}
-          onPress={() => navigation.navigate('VaccinationEditor', { childId })}
-        />
+        <>
+          {vaccines.length > 0 && (
+            <Button
+              icon="playlist-check"
+              label={t('vaccines.visit.title')}
+              onPress={() => navigation.navigate('VisitEditor', { childId })}
+            />
+          )}
+          <Button
+            variant="secondary"
+            icon="plus"
+            label={t('vaccines.other.add')}
+            onPress={() =>
+              navigation.navigate('VaccinationEditor', { childId })
+            }
+          />
+        </>
       }
     >
       <CardList
@@ -107,7 +114,6 @@ export function VaccineHistoryScreen({
             illustration="openBook"
             title={t('vaccines.history.empty.title')}
             message={t('vaccines.history.empty.message')}
-            action={vaccines.length > 0 ? visitAction : undefined}
           />
         }
       />
