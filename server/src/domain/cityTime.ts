@@ -2,7 +2,7 @@ const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
 
 /** A wall-clock reading in the city: `YYYY-MM-DD` and `HH:MM`. */
-export interface CityTime {
+interface CityTime {
   date: string;
   time: string;
 }

@@ -1,3 +1,6 @@
+/** An ASCII control character other than a tab or a line break. */
+export const CONTROL_CHARACTER_PATTERN = /(?![\t\r\n])(?=\p{ASCII})\p{Cc}/u;
+
 /** Folds character width, letter case, and the variants of dash and tilde. */
 export function normalizeText(text: string): string {
   return text

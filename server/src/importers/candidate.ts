@@ -36,3 +36,16 @@ export function quoteValue(value: unknown): string {
     ? `${text.slice(0, MAX_QUOTED_LENGTH)}…`
     : text;
 }
+
+/** Returns the report lines that list the rows left out for `reason`. */
+export function describeOmittedRows(
+  reason: string,
+  labels: string[],
+): string[] {
+  return labels.length > 0
+    ? [
+        `Left out, as ${reason}: ${labels.length}`,
+        ...labels.map(label => `  ${label}`),
+      ]
+    : [];
+}

@@ -1,19 +1,22 @@
 import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 
-import Encoding from 'encoding-japanese';
-
 import { UsageError } from '../errors.js';
 import type { Dataset } from '../schemas/datasets.js';
 import { quoteValue, type ImportResult } from './candidate.js';
+import { assertNoNulByte, decodeText } from './decodeText.js';
 import { TABLE_FORMATS } from './formats/tableFormats.js';
-import { describeWards, wardType } from './formats/wardCells.js';
+import {
+  describeWards,
+  findWardIdInAddress,
+  wardType,
+} from './formats/wardCells.js';
 import { importJson } from './jsonImporter.js';
 import { assertFileSize } from './limits.js';
 import { importTable } from './table/importTable.js';
 import { readCsv } from './table/readCsv.js';
 import { readWorkbook } from './table/readWorkbook.js';
-import type { CellContext } from './table/tableFormat.js';
+import type { CellContext } from './table/columns.js';
 import { HeaderMatcher, type HeaderOption } from './table/tableHeader.js';
 
 const EXTENSIONS = ['.csv', '.tsv', '.txt', '.xlsx', '.json'];
@@ -24,14 +27,6 @@ export interface ImportOptions {
   column?: HeaderOption[];
   where?: HeaderOption[];
   sheet?: string;
-}
-
-function decodeText(content: Buffer): string {
-  return Encoding.convert(content, {
-    from: 'AUTO',
-    to: 'UNICODE',
-    type: 'string',
-  });
 }
 
 function assertSupportedFormat(
@@ -70,33 +65,50 @@ function resolveWardOption(ward: string, context: CellContext): string {
   return wardId;
 }
 
+function importJsonText(
+  dataset: Dataset,
+  text: string,
+  context: CellContext,
+): ImportResult {
+  const result = importJson(dataset, text);
+  for (const { fields } of result.candidates) {
+    fields.ward ||=
+      findWardIdInAddress(String(fields.address ?? ''), context) ??
+      context.defaultWardId;
+  }
+  return result;
+}
+
 /** Reads the items of a CSV, XLSX or JSON file. Does not validate them. */
 export async function importFile(
   dataset: Dataset,
   filePath: string,
   options: ImportOptions,
-  context: CellContext,
+  baseContext: CellContext,
 ): Promise<ImportResult> {
   const extension = path.extname(filePath).toLowerCase();
   assertSupportedFormat(extension, options);
   const defaultWardId =
-    options.ward && resolveWardOption(options.ward, context);
+    options.ward && resolveWardOption(options.ward, baseContext);
+  const context = { ...baseContext, defaultWardId };
   const content = await readContent(filePath);
-
-  if (extension === '.json') {
-    const result = importJson(dataset, decodeText(content));
-    for (const { fields } of result.candidates) {
-      fields.ward ??= defaultWardId;
-    }
-    return result;
-  }
 
   const format = TABLE_FORMATS[dataset];
   const headerMatcher = new HeaderMatcher(format.columns, options.column ?? []);
-  const rows =
-    extension === '.xlsx'
-      ? await readWorkbook(content, options.sheet)
-      : readCsv(decodeText(content), headerMatcher);
-  const table = { rows, format, header: headerMatcher.findHeader(rows) };
-  return importTable(table, options.where ?? [], { ...context, defaultWardId });
+  const importRows = (rows: string[][]): ImportResult =>
+    importTable({ rows, format, headerMatcher }, options.where ?? [], context);
+
+  if (extension === '.xlsx') {
+    return importRows(await readWorkbook(content, options.sheet));
+  }
+  try {
+    const text = decodeText(content);
+    return extension === '.json'
+      ? importJsonText(dataset, text, context)
+      : importRows(readCsv(text, headerMatcher));
+  } catch (error) {
+    // An error about garbled text would not name its cause.
+    assertNoNulByte(content);
+    throw error;
+  }
 }

@@ -43,7 +43,7 @@ export const supportSystemSchema = z
   })
   .meta({ id: 'SupportSystem' });
 
-export const eventTypeSchema = z
+const eventTypeSchema = z
   .enum([
     'workshop',
     'class',
@@ -83,7 +83,7 @@ export const eventSchema = z
   })
   .meta({ id: 'Event' });
 
-export const sessionStatusSchema = z
+const sessionStatusSchema = z
   .enum(['scheduled', 'cancelled', 'finished'])
   .meta({ id: 'SessionStatus' });
 
@@ -109,7 +109,7 @@ export const salonSchema = z
   })
   .meta({ id: 'Salon' });
 
-export const facilityCategorySchema = z
+const facilityCategorySchema = z
   .enum(['nursery', 'kindergarten', 'public'])
   .meta({ id: 'FacilityCategory' });
 

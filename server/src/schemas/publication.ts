@@ -3,15 +3,18 @@ import { z } from 'zod';
 import { parseClosures, parseSchedule } from '../domain/scheduleText.js';
 import { getSessionKey, sortSessions } from '../domain/sessionOrder.js';
 import {
+  amenitySchema,
   eventSchema,
   facilitySchema,
   noticeSchema,
+  purposeSchema,
   salonSchema,
   sessionSchema,
   supportSystemSchema,
 } from './cityContent.js';
 import type { Dataset } from './datasets.js';
 import {
+  ageBandSchema,
   calendarDateSchema,
   coordinateFields,
   dateTimeSchema,
@@ -40,7 +43,18 @@ const instantSchema = dateTimeSchema
   .check(yearCheck)
   .transform(text => new Date(text).toISOString());
 
-const wardIdsSchema = z.array(idSchema).transform(ids => [...new Set(ids)]);
+const textSchema = z.string().default('');
+const flagSchema = z.boolean().default(false);
+
+/** An array that drops repeated values. */
+function buildSetSchema<Value>(
+  valueSchema: z.ZodType<Value>,
+): z.ZodType<Value[]> {
+  return z.array(valueSchema).transform(values => [...new Set(values)]);
+}
+
+const wardIdsSchema = buildSetSchema(idSchema);
+const ageBandsSchema = buildSetSchema(ageBandSchema);
 
 /** Rejects 0, which spreadsheets hold in place of a missing coordinate. */
 function buildCoordinateSchema(range: z.ZodNumber, error: string): z.ZodNumber {
@@ -97,34 +111,59 @@ const SCHEMAS = {
     ...locationFields,
   }),
   systems: supportSystemSchema.extend({
+    summary: textSchema,
+    body: textSchema,
+    eligibility: textSchema,
+    howToApply: textSchema,
+    contact: textSchema,
+    purposes: buildSetSchema(purposeSchema),
+    ageBands: ageBandsSchema,
     wards: wardIdsSchema,
     updatedAt: instantSchema,
   }),
   events: eventSchema
-    .extend({ ...locationFields, start: instantSchema, end: instantSchema })
+    .extend({
+      ...locationFields,
+      description: textSchema,
+      venueName: textSchema,
+      start: instantSchema,
+      end: instantSchema,
+      isAllDay: flagSchema,
+      ageTarget: textSchema,
+      ageBands: ageBandsSchema.default([]),
+    })
     .superRefine(checkEventPeriod),
   salons: salonSchema
     .extend({
       ...locationFields,
       ...scheduleFields,
+      notes: textSchema,
       sessions: sessionsSchema.default([]),
     })
     .superRefine(checkScheduleFields)
     .superRefine(checkTimeOrder),
-  facilities: facilitySchema.extend(locationFields),
+  facilities: facilitySchema.extend({
+    ...locationFields,
+    amenities: buildSetSchema(amenitySchema),
+    hours: textSchema,
+    phoneVisible: flagSchema,
+  }),
   vaccines: vaccineSchema
     .extend({
+      overview: textSchema,
       seasonMonths: vaccineSchema.shape.seasonMonths.unwrap().min(1).optional(),
     })
     .superRefine(checkDoses),
   notices: noticeSchema
     .extend({
+      body: textSchema,
+      targetAgeBands: ageBandsSchema,
       wards: wardIdsSchema,
       publishedAt: instantSchema,
       expiresAt: instantSchema.optional(),
     })
     .superRefine(checkNoticePeriod),
-  checkups: checkupSchema,
+  checkups: checkupSchema.extend({ description: textSchema }),
   'growth-percentiles':
     growthPercentileSchema.superRefine(checkPercentileOrder),
 };
@@ -134,7 +173,7 @@ type ContentItems = { [D in Dataset]: z.infer<(typeof SCHEMAS)[D]> };
 /** An item as editors publish it. The feed's items are computed from these. */
 export type ContentItem<D extends Dataset = Dataset> = ContentItems[D];
 
-/** The feed's item schemas, plus salon schedules and the cross-field rules. */
+/** The feed's item schemas, plus defaults, salon schedules and cross-field rules. */
 export const PUBLICATION_SCHEMAS: Record<
   Dataset,
   z.ZodType<ContentItem> & { shape: Record<string, z.ZodType> }

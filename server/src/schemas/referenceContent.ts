@@ -18,7 +18,7 @@ export const wardSchema = z
   })
   .meta({ id: 'Ward' });
 
-export const doseSchema = z
+const doseSchema = z
   .object({
     index: z.int32().positive().describe('The dose number, from 1.'),
     minAgeDays: dayCountSchema,
@@ -35,7 +35,7 @@ export const doseSchema = z
   })
   .meta({ id: 'Dose' });
 
-export const vaccineCategorySchema = z
+const vaccineCategorySchema = z
   .enum(['routine', 'voluntary'])
   .meta({ id: 'VaccineCategory' });
 
@@ -69,11 +69,9 @@ export const checkupSchema = z
   })
   .meta({ id: 'Checkup' });
 
-export const measureSchema = z
-  .enum(['height', 'weight'])
-  .meta({ id: 'Measure' });
+const measureSchema = z.enum(['height', 'weight']).meta({ id: 'Measure' });
 
-export const sexSchema = z.enum(['female', 'male']).meta({ id: 'Sex' });
+const sexSchema = z.enum(['female', 'male']).meta({ id: 'Sex' });
 
 export const growthPercentileSchema = z
   .object({

@@ -33,8 +33,9 @@ test.each([
   ['a title above the header', `お知らせ一覧; 4月\n\n${TEXT}`],
   ['empty rows', TEXT.replaceAll('\n', '\n,\n\n')],
   ['a repeated header', `${TEXT}タイトル,本文`],
+  ['the header in two languages', TEXT.replace('\n', '\ntitle,body\n')],
   [
-    'odd case, width and spaces in headers',
+    'mixed case, width and spaces in headers',
     ' ＴＩＴＬＥ ,本\u3000文\n健診①,髙橋',
   ],
 ])('reads a file with %s', async (_title, content) => {
@@ -111,9 +112,75 @@ test.each([
     ['title,body', 'a,"b', 'c,d'],
     'invalid CSV from row 2',
   ],
-  ['garbled text', ['title', '健診\v'], 'control or garbled characters'],
+  [
+    'an unclosed quote before a quoted cell',
+    ['title,body', 'a,"b', 'c,"d"'],
+    'invalid CSV from row 2',
+  ],
+  ['a control character', ['title', '健診\v'], 'line 2 has "\\u000b"'],
+  ['a NUL byte', ['title,body', '健診,a\0b'], 'line 2 has a NUL byte'],
+  [
+    'the error of a formula',
+    ['title,body', '健診,#N/A'],
+    'column "body", value "#N/A"',
+  ],
 ])('refuses a file with %s', async (_title, lines, expectedMessage) => {
   await expect(publishCsv('notices', lines)).rejects.toThrow(expectedMessage);
+});
+
+test('keeps a quote inside an unquoted cell', async () => {
+  await publishCsv('notices', ['title,body', '健診,a "b" c']);
+  expect(await listStoredItems('notices')).toMatchObject([{ body: 'a "b" c' }]);
+});
+
+test.each(['公開開始日', '公開予定日', '掲載日時', '配信日時'])(
+  'reads %s as publishedAt',
+  async header => {
+    const notice = await publishRow('notices', {
+      title: '健診',
+      [header]: '2027/4/2 9:00',
+    });
+    expect(notice?.publishedAt).toBe('2027-04-02T00:00:00.000Z');
+  },
+);
+
+describe('footnotes and totals', () => {
+  const LINES = ['title,body', '健診,4月です'];
+
+  test.each([
+    '※予定は変わります,',
+    '注1）予定は変わります',
+    '※,予定は変わります',
+    ',出典：保健所',
+    '合計,1件',
+    '以上',
+  ])('omits the row %s', async line => {
+    await publishCsv('notices', [...LINES, line]);
+    expect(await listStoredItems('notices')).toMatchObject([{ title: '健診' }]);
+  });
+
+  test('lists an omitted row in the report', async () => {
+    const { notes } = await publishCsv('notices', [...LINES, '合計,1件']);
+    expect(notes).toContain('  row 3 ("合計 1件")');
+  });
+
+  test.each(['※重要※休館', '計測会'])(
+    'publishes an item titled %s',
+    async title => {
+      expect(
+        await publishRow('notices', { title, body: '4月です' }),
+      ).toMatchObject({ title });
+    },
+  );
+
+  test.each(['notices', 'systems'] as const)(
+    'refuses a row of %s that has only a title',
+    async dataset => {
+      await expect(
+        publishCsv(dataset, [...LINES, '詳しくは区役所へ,']),
+      ).rejects.toThrow(/row 3 .* a heading or a footnote/);
+    },
+  );
 });
 
 describe('--column', () => {

@@ -88,6 +88,8 @@ test.each<[Cells, boolean]>([
   [{}, false],
   [{ 参加申込方法: '申込不要' }, false],
   [{ 参加申込方法: '電話' }, true],
+  [{ 参加申込方法: '当日までに電話' }, true],
+  [{ 参加申込方法: '電話（会員登録は不要）' }, true],
   [{ 参加申込終了日: '2027/4/1' }, true],
   [{ 参加申込方法: '電話', 要予約: '無' }, false],
 ])('%j gives bookingRequired %s', async (cells, expected) => {
@@ -103,4 +105,8 @@ test('links to the booking page when there is one', async () => {
     申込URL: 'https://example.org/book',
   });
   expect(event?.url).toBe('https://example.org/book');
+});
+
+test.each(['中止', '延期'])('omits an event whose 状態 is %s', async status => {
+  expect(await publishRow('events', { ...ROW, 状態: status })).toBeUndefined();
 });

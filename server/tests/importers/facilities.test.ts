@@ -101,6 +101,11 @@ test('composes hours from the national columns', async () => {
 test.each<[string, Record<string, string>, boolean]>([
   ["a city's own list", {}, false],
   ['a list that allows it', { 電話番号公開: '有' }, true],
+  [
+    'an open-data list that hides it',
+    { 全国地方公共団体コード: '011002', 電話番号の公開: '非公開' },
+    false,
+  ],
   ['an open-data list', { '都道府県コ―ド又は市区町村コ―ド': '011002' }, true],
 ])('phoneVisible in %s', async (_title, cells, expected) => {
   const facility = await publishRow('facilities', {
@@ -122,9 +127,9 @@ test.each([
 
 describe('ward', () => {
   test.each<[string, Record<string, string>, string]>([
-    ['the column first', { 区: '東区' }, 'higashi'],
-    ['then the address', {}, 'kita'],
-    ['then --ward', { 住所: '東京都江東区1' }, 'chuo'],
+    ['the column, before the address', { 区: '東区' }, 'higashi'],
+    ['the address, before --ward', {}, 'kita'],
+    ['--ward, if the address names none', { 住所: '東京都江東区1' }, 'chuo'],
   ])('comes from %s', async (_title, cells, expected) => {
     expect(
       (await publishRow('facilities', { ...ROW, ...cells }, { ward: 'chuo' }))

@@ -1,4 +1,4 @@
-import { strToU8, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
 
@@ -18,6 +18,28 @@ async function publishWorkbook(
     sheet,
   });
   return listStoredItems(dataset);
+}
+
+/** Produces the XML that Excel writes and write-excel-file cannot. */
+function replaceXml(
+  content: Uint8Array,
+  pattern: RegExp,
+  replacement: string,
+): Uint8Array {
+  const entries = Object.entries(unzipSync(content)).map(([name, bytes]) => [
+    name,
+    strToU8(strFromU8(bytes).replace(pattern, replacement)),
+  ]);
+  return zipSync(Object.fromEntries(entries));
+}
+
+/** Writes one notice whose 公開日 cell, B2, is `cellXml`. */
+async function writeNoticeWorkbook(cellXml: string): Promise<Uint8Array> {
+  const content = await writeExcelFile([
+    ['件名', '公開日', '本文'],
+    ['健診', 0, '4月です'],
+  ]).toBuffer();
+  return replaceXml(content, /<c r="B2".*?<\/c>/, cellXml);
 }
 
 function writeMonthlySheets(): Promise<Buffer> {
@@ -52,6 +74,56 @@ test.each([
   ]);
 });
 
+test('reads dates in two 和暦 formats', async () => {
+  const content = await writeExcelFile([
+    ['件名', '公開日', '掲載終了日'],
+    [
+      '健診',
+      { value: new Date('2027-04-02'), format: '[$-411]ge.m.d' },
+      { value: new Date('2027-04-03'), format: '[$-411]ggge"年"m"月"d"日"' },
+    ],
+  ]).toBuffer();
+  expect(await publishWorkbook('notices', content)).toMatchObject([
+    {
+      publishedAt: '2027-04-01T15:00:00.000Z',
+      expiresAt: '2027-04-03T14:59:00.000Z',
+    },
+  ]);
+});
+
+test('reads a Strict Open XML date as city time', async () => {
+  const content = await writeNoticeWorkbook(
+    '<c r="B2" t="d"><v>2027-04-02T10:00:00</v></c>',
+  );
+  expect(await publishWorkbook('notices', content)).toMatchObject([
+    { publishedAt: '2027-04-02T01:00:00.000Z' },
+  ]);
+});
+
+test.each([
+  ['failed', '<c r="B2" t="e"><f>NA()</f><v>#N/A</v></c>', '#N/A'],
+  ['has no saved result', '<c r="B2"><f>TODAY()</f><v/></c>', '#CALC!'],
+])('refuses a formula that %s', async (_title, cellXml, expectedValue) => {
+  await expect(
+    publishWorkbook('notices', await writeNoticeWorkbook(cellXml)),
+  ).rejects.toThrow(`column "公開日", value "${expectedValue}"`);
+});
+
+test('a merged cell applies to each of its rows that has data', async () => {
+  const content = await writeExcelFile([
+    ['件名', '対象区'],
+    ['健診', { value: '北区', rowSpan: 3 }],
+    ['相談', null],
+    [null, null],
+    ['教室', '東区'],
+  ]).toBuffer();
+  expect(await publishWorkbook('notices', content)).toMatchObject([
+    { wards: ['kita'] },
+    { wards: ['kita'] },
+    { wards: ['higashi'] },
+  ]);
+});
+
 test.each([
   [undefined, '4月の健診'],
   ['5月', '5月の健診'],
@@ -59,6 +131,17 @@ test.each([
   expect(
     await publishWorkbook('notices', await writeMonthlySheets(), sheet),
   ).toMatchObject([{ title }]);
+});
+
+test('reads the first visible sheet by default', async () => {
+  const content = replaceXml(
+    await writeMonthlySheets(),
+    /<sheet /,
+    '<sheet state="hidden" ',
+  );
+  expect(await publishWorkbook('notices', content)).toMatchObject([
+    { title: '5月の健診' },
+  ]);
 });
 
 test('an unknown sheet is refused with the known ones', async () => {

@@ -64,6 +64,7 @@ describe.each(['csv', 'json'])(
         'notices',
         buildNotice({ translations: { en: { title: '' } } }),
       ],
+      ['the text #N/A', 'notices', buildNotice({ body: '#N/A' })],
       ['an all-day event with times', 'events', buildEvent({ isAllDay: true })],
       [
         'an event from midnight to midnight',
@@ -132,7 +133,7 @@ test('a CSV export starts with a byte order mark', async () => {
 });
 
 test('a cell that Excel would evaluate or convert stays text', async () => {
-  const titles = ['=1+1', '+81', '-5度', '@home', '0012', '1-2'];
+  const titles = ['=1+1', '+81', '-5度', '@home', '0012', '1-2', '#N/A'];
   await publishItems(
     'notices',
     titles.map(title => buildNotice({ id: undefined, title })),

@@ -41,6 +41,7 @@ test('an error names the item, the field, the value and the expected form', asyn
 test.each<[Dataset, string, Fields]>([
   ['notices', 'title', buildNotice({ title: ' ' })],
   ['notices', 'body', buildNotice({ body: 'a\0b' })],
+  ['events', 'description', buildEvent({ description: 'a\vb' })],
   ['notices', 'wards', buildNotice({ wards: ['unknown'] })],
   ['notices', 'expiresAt', buildNotice({ expiresAt: '2019-01-01T00:00:00Z' })],
   ['events', 'start', buildEvent({ start: '2027-04-02T10:00:00' })],

@@ -1,5 +1,8 @@
 import type { ContentItem } from '../../schemas/publication.js';
-import type { Column, Columns, TableFormat } from '../table/tableFormat.js';
+import type { Candidate } from '../candidate.js';
+import type { Column, Columns } from '../table/columns.js';
+import type { TableFormat } from '../table/tableFormat.js';
+import type { TableRow } from '../table/tableRow.js';
 import {
   booleanType,
   buildEnumType,
@@ -35,19 +38,32 @@ const purposeType = buildEnumType<ContentItem<'systems'>['purposes'][number]>({
   pregnancy: ['妊娠', '出産'],
 });
 
-/** A blank `wards` cell means citywide, so --ward applies only with no column. */
+function buildDateAliases(prefixes: string[]): string[] {
+  return prefixes.flatMap(prefix => [`${prefix}日`, `${prefix}日時`]);
+}
+
+function importArticle(row: TableRow, columns: Columns): Candidate {
+  const fields = row.readFields(columns);
+  // Only the title is required, so a heading or a footnote would be valid.
+  if (fields.title && row.hasSingleValue) {
+    row.addError(
+      'title',
+      'expected a value in another column too; delete the row if it is a heading or a footnote',
+    );
+  }
+  // A blank `wards` cell means citywide, so --ward applies only with no column.
+  const { defaultWardId } = row.context;
+  if (defaultWardId && !row.hasColumn('wards')) {
+    fields.wards = [defaultWardId];
+  }
+  return row.toCandidate(fields);
+}
+
 function buildArticleFormat(columns: Columns): TableFormat {
   return {
     columns,
     importRows: rows => ({
-      candidates: rows.map(row => {
-        const fields = row.readFields(columns);
-        const { defaultWardId } = row.context;
-        if (defaultWardId && !row.hasColumn('wards')) {
-          fields.wards = [defaultWardId];
-        }
-        return row.toCandidate(fields);
-      }),
+      candidates: rows.map(row => importArticle(row, columns)),
     }),
   };
 }
@@ -69,7 +85,7 @@ export const SYSTEM_FORMAT = buildArticleFormat({
   url: URL_COLUMN,
   isEmergency: { aliases: ['緊急'], type: booleanType },
   updatedAt: {
-    aliases: ['更新日', '更新日時'],
+    aliases: buildDateAliases(['更新']),
     type: buildInstantType(DAY_START_TIME),
   },
 });
@@ -82,11 +98,25 @@ export const NOTICE_FORMAT = buildArticleFormat({
   wards: WARDS_COLUMN,
   url: URL_COLUMN,
   publishedAt: {
-    aliases: ['公開日時', '公開日', '掲載日', '掲載開始日', '掲載開始日時'],
+    aliases: buildDateAliases([
+      '公開',
+      '公開開始',
+      '公開予定',
+      '掲載',
+      '掲載開始',
+      '掲載予定',
+      '配信',
+      '配信予定',
+    ]),
     type: buildInstantType(DAY_START_TIME),
   },
   expiresAt: {
-    aliases: ['掲載終了日', '掲載終了日時', '掲載期限', '公開終了日'],
+    aliases: [
+      ...buildDateAliases(['掲載終了', '公開終了']),
+      '掲載期限',
+      '公開期限',
+      '有効期限',
+    ],
     type: buildInstantType(DAY_END_TIME),
   },
 });

@@ -6,15 +6,16 @@ import {
 } from '../../domain/dateText.js';
 import { normalizeText, toComparisonKey } from '../../domain/text.js';
 import { escapeCell } from '../table/cellEscaping.js';
-import type { CellParser, CellType } from '../table/tableFormat.js';
+import type { CellParser, CellType } from '../table/columns.js';
 
 export const DAY_START_TIME = '00:00';
 export const DAY_END_TIME = '23:59';
 
 const LIST_SEPARATOR_PATTERN = /[、,・;|\n]/;
 const TRUE_PATTERN =
-  /^(?:(?:コーナー|スペース|個室)?(?:有り?|あり)(?:\(.*\))?|[○〇◯◎●✓✔]|可|必?要|はい|true|yes|y|1)$/;
-const FALSE_PATTERN = /^(?:無し?|なし|[×✕✖x]|不可|不要|いいえ|false|no|n|0)$/;
+  /^(?:(?:コーナー|スペース|個室)?(?:有り?|あり)(?:\(.*\))?|[○〇◯◎●✓✔]|可|公開|必?要|はい|true|yes|y|1)$/;
+const FALSE_PATTERN =
+  /^(?:無し?|なし|[×✕✖x]|不可|非公開|不要|いいえ|false|no|n|0)$/;
 
 export const optionalTextType: CellType<string> = {
   parse: text => text,

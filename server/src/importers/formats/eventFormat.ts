@@ -1,6 +1,12 @@
+import { toComparisonKey } from '../../domain/text.js';
 import type { ContentItem } from '../../schemas/publication.js';
-import type { Candidate } from '../candidate.js';
-import type { Columns, TableFormat } from '../table/tableFormat.js';
+import {
+  describeOmittedRows,
+  type Candidate,
+  type ImportResult,
+} from '../candidate.js';
+import type { Columns } from '../table/columns.js';
+import type { TableFormat } from '../table/tableFormat.js';
 import type { TableRow } from '../table/tableRow.js';
 import {
   booleanType,
@@ -23,11 +29,11 @@ import {
   URL_COLUMN,
 } from './sharedColumns.js';
 
-/** Wordings of 参加申込方法 that mean "just come". */
+/** Wordings of 参加申込方法 that need no booking. */
 const NO_BOOKING_PATTERN =
-  /不要|^(なし|無し?)$|直接会場|会場[へに]直接|^当日|自由/;
+  /(^|申し?込み?|予約)[はもの ]?不要|^(なし|無し?)$|直接会場|会場[へに]直接|^当日(?!.*まで)|自由参加|(参加|入場|入退場)自由/;
 
-const eventTypeType = buildEnumType<ContentItem<'events'>['type']>({
+const eventTypeCellType = buildEnumType<ContentItem<'events'>['type']>({
   workshop: ['ワークショップ'],
   class: ['教室', '講座', '教室・講座', '講座・教室'],
   play: ['遊び', 'あそび'],
@@ -45,7 +51,7 @@ const COLUMNS: Columns = {
   ...buildTextColumns('description', ['説明', '内容']),
   type: {
     aliases: ['種類', '種別'],
-    type: { ...eventTypeType, emptyValue: 'other' },
+    type: { ...eventTypeCellType, emptyValue: 'other' },
   },
   ...buildTextColumns('venueName', ['会場', '会場名', '場所名称', '場所']),
   ...LOCATION_COLUMNS,
@@ -75,6 +81,7 @@ const COLUMNS: Columns = {
   url: URL_COLUMN,
 
   // The columns of the national open-data list.
+  status: { aliases: ['状態'] },
   summary: { aliases: ['概要'] },
   bookingDeadline: { aliases: ['参加申込終了日'] },
   bookingMethod: { aliases: ['参加申込方法'] },
@@ -109,7 +116,24 @@ function importEvent(row: TableRow): Candidate {
   );
 }
 
+/** The feed has no event status, so such an event would show as held. */
+function isCancelled(row: TableRow): boolean {
+  return /^(開催)?(中止|延期)$|^cancell?ed$/.test(
+    toComparisonKey(row.getText('status')),
+  );
+}
+
+function importEvents(rows: TableRow[]): ImportResult {
+  return {
+    candidates: rows.filter(row => !isCancelled(row)).map(importEvent),
+    notes: describeOmittedRows(
+      'cancelled or postponed',
+      rows.filter(isCancelled).map(row => row.label),
+    ),
+  };
+}
+
 export const EVENT_FORMAT: TableFormat = {
   columns: COLUMNS,
-  importRows: rows => ({ candidates: rows.map(importEvent) }),
+  importRows: importEvents,
 };

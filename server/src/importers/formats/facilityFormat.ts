@@ -2,8 +2,13 @@ import { parseTimeText } from '../../domain/dateText.js';
 import { toComparisonKey } from '../../domain/text.js';
 import { amenitySchema } from '../../schemas/cityContent.js';
 import type { ContentItem } from '../../schemas/publication.js';
-import type { Candidate, ImportResult } from '../candidate.js';
-import type { Columns, TableFormat } from '../table/tableFormat.js';
+import {
+  describeOmittedRows,
+  type Candidate,
+  type ImportResult,
+} from '../candidate.js';
+import type { Columns } from '../table/columns.js';
+import type { TableFormat } from '../table/tableFormat.js';
 import type { TableRow } from '../table/tableRow.js';
 import {
   booleanType,
@@ -35,19 +40,22 @@ const categoryType = buildEnumType<Category>({
   public: ['公共施設'],
 });
 
-const amenitiesType = buildListType(
-  buildEnumType<Amenity>({
-    diaper: [
-      'おむつ替え',
-      'おむつ交換',
-      'オムツ替え',
-      'オムツ交換',
-      'おむつ交換台',
-    ],
-    nursing: ['授乳', '授乳室', '授乳スペース'],
-  }),
-  ['無', 'なし'],
-);
+const AMENITY_LABELS: Record<Amenity, string[]> = {
+  diaper: [
+    'おむつ替え',
+    'おむつ交換',
+    'オムツ替え',
+    'オムツ交換',
+    'おむつ交換台',
+    'おむつ替えコーナー',
+  ],
+  nursing: ['授乳', '授乳室', '授乳スペース'],
+};
+
+const amenitiesType = buildListType(buildEnumType(AMENITY_LABELS), [
+  '無',
+  'なし',
+]);
 
 const COLUMNS: Columns = {
   id: NATIONAL_ID_COLUMN,
@@ -61,16 +69,20 @@ const COLUMNS: Columns = {
   ...buildTextColumns('hours', ['利用時間', '開館時間', '開所時間']),
   phone: PHONE_COLUMN,
   phoneVisible: {
-    aliases: ['電話番号公開', '電話公開'],
+    aliases: [
+      '電話番号公開',
+      '電話公開',
+      '電話番号の公開',
+      '電話番号公開可否',
+      '電話番号表示',
+    ],
     type: { ...booleanType, emptyValue: false },
   },
 
   // The columns of the national open-data lists.
   kind: { aliases: ['種別'] },
-  diaper: {
-    aliases: ['おむつ替えコーナー', 'おむつ替えの場所の有無', 'おむつ替え'],
-  },
-  nursing: { aliases: ['授乳室', '授乳スペースの有無', '授乳'] },
+  diaper: { aliases: ['おむつ替えの場所の有無', ...AMENITY_LABELS.diaper] },
+  nursing: { aliases: ['授乳スペースの有無', ...AMENITY_LABELS.nursing] },
   openDays: { aliases: ['利用可能曜日'] },
   startTime: { aliases: START_TIME_ALIASES },
   endTime: { aliases: END_TIME_ALIASES },
@@ -136,19 +148,21 @@ function importFacility(row: TableRow): Candidate | undefined {
 
 function importFacilities(rows: TableRow[]): ImportResult {
   const candidates: Candidate[] = [];
-  const omittedLines: string[] = [];
+  const omittedLabels: string[] = [];
   for (const row of rows) {
     const candidate = importFacility(row);
     if (candidate) {
       candidates.push(candidate);
     } else {
-      omittedLines.push(`  ${row.label}`);
+      omittedLabels.push(row.label);
     }
   }
-  const heading = `Left out, as neither nursery nor kindergarten and with no amenity: ${omittedLines.length}`;
   return {
     candidates,
-    notes: omittedLines.length > 0 ? [heading, ...omittedLines] : [],
+    notes: describeOmittedRows(
+      'neither nursery nor kindergarten and with no amenity',
+      omittedLabels,
+    ),
   };
 }
 

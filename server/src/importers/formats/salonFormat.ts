@@ -1,6 +1,7 @@
 import { parseDateTimeText, parseTimeText } from '../../domain/dateText.js';
 import type { Session } from '../../domain/sessionOrder.js';
-import type { CellType, Columns, TableFormat } from '../table/tableFormat.js';
+import type { CellType, Columns } from '../table/columns.js';
+import type { TableFormat } from '../table/tableFormat.js';
 import {
   buildEnumType,
   buildListType,
@@ -51,7 +52,15 @@ const COLUMNS: Columns = {
   ...buildTextColumns('address', ADDRESS_ALIASES, { type: optionalTextType }),
   ...LOCATION_COLUMNS,
   schedule: {
-    aliases: ['開催日', '開催曜日', '開催日程', '日程', 'スケジュール'],
+    aliases: [
+      '開催日',
+      '開催曜日',
+      '曜日',
+      '開催日時',
+      '開催日程',
+      '日程',
+      'スケジュール',
+    ],
     type: optionalTextType,
   },
   startTime: { aliases: START_TIME_ALIASES, type: timeType },

@@ -6,7 +6,7 @@ import {
   TRANSLATION_SUFFIX,
   type Column,
   type Columns,
-} from '../table/tableFormat.js';
+} from '../table/columns.js';
 import type { TableRow } from '../table/tableRow.js';
 import {
   buildEnumType,

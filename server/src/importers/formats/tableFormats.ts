@@ -1,6 +1,7 @@
 import type { Dataset } from '../../schemas/datasets.js';
 import { PERCENTILE_FIELDS } from '../../schemas/publicationRules.js';
-import type { Columns, TableFormat } from '../table/tableFormat.js';
+import type { Columns } from '../table/columns.js';
+import type { TableFormat } from '../table/tableFormat.js';
 import { NOTICE_FORMAT, SYSTEM_FORMAT } from './articleFormats.js';
 import { buildCountType, buildEnumType, decimalType } from './cellTypes.js';
 import { EVENT_FORMAT } from './eventFormat.js';

@@ -1,7 +1,8 @@
 import { toComparisonKey } from '../../domain/text.js';
 import type { ContentItem } from '../../schemas/publication.js';
 import type { Candidate, Fields, ImportResult } from '../candidate.js';
-import type { Columns, TableFormat } from '../table/tableFormat.js';
+import type { Columns } from '../table/columns.js';
+import type { TableFormat } from '../table/tableFormat.js';
 import type { TableRow } from '../table/tableRow.js';
 import {
   booleanType,

@@ -1,6 +1,6 @@
 import { toComparisonKey } from '../../domain/text.js';
 import { quoteValue } from '../candidate.js';
-import type { CellContext, CellType } from '../table/tableFormat.js';
+import type { CellContext, CellType } from '../table/columns.js';
 import type { TableRow } from '../table/tableRow.js';
 
 /** What may precede a ward's name in an address, so that 江東区 is not 東区. */
@@ -27,7 +27,7 @@ export const wardType: CellType<string> = {
   expected: describeWards,
 };
 
-function findWardIdInAddress(
+export function findWardIdInAddress(
   address: string,
   { wards }: CellContext,
 ): string | undefined {

@@ -1,13 +1,18 @@
-import { isDeepStrictEqual } from 'node:util';
-
 import { toComparisonKey } from '../../domain/text.js';
 import { UsageError } from '../../errors.js';
-import type { ImportResult } from '../candidate.js';
+import {
+  describeOmittedRows,
+  quoteValue,
+  type ImportResult,
+} from '../candidate.js';
 import { assertRowCount } from '../limits.js';
-import type { CellContext, TableFormat } from './tableFormat.js';
+import type { CellContext } from './columns.js';
+import { isFootnoteOrTotal, listFilledCells } from './rowKinds.js';
+import type { TableFormat } from './tableFormat.js';
 import {
   describeIgnoredColumns,
   findColumnIndex,
+  type HeaderMatcher,
   type HeaderOption,
   type TableHeader,
 } from './tableHeader.js';
@@ -15,7 +20,7 @@ import { TableRow } from './tableRow.js';
 
 interface Table {
   rows: string[][];
-  header: TableHeader;
+  headerMatcher: HeaderMatcher;
   format: TableFormat;
 }
 
@@ -36,26 +41,47 @@ function createRowFilter(
     );
 }
 
-/** Not an empty row, nor a copy of the header at the top of a printed page. */
-function isDataRow(cells: string[], { names }: TableHeader): boolean {
-  return cells.some(cell => cell.trim()) && !isDeepStrictEqual(cells, names);
+/** A printed page repeats the header, and some lists have it in two languages. */
+function isHeaderRow(
+  cells: string[],
+  { indexesByField }: TableHeader,
+  headerMatcher: HeaderMatcher,
+): boolean {
+  return [...indexesByField].every(
+    ([field, index]) => headerMatcher.findField(cells[index] ?? '') === field,
+  );
 }
 
 export function importTable(
-  { rows, header, format }: Table,
+  { rows, headerMatcher, format }: Table,
   filters: HeaderOption[],
   context: CellContext,
 ): ImportResult {
+  const header = headerMatcher.findHeader(rows);
   assertRowCount(rows.length - header.rowIndex - 1);
   const matchesFilters = createRowFilter(header, filters);
   const dataRows = [...rows.entries()].filter(
-    ([index, cells]) => index > header.rowIndex && isDataRow(cells, header),
+    ([index, cells]) =>
+      index > header.rowIndex &&
+      listFilledCells(cells).length > 0 &&
+      !isHeaderRow(cells, header, headerMatcher),
   );
-  const tableRows = dataRows
-    .filter(([, cells]) => matchesFilters(cells))
-    .map(([index, cells]) => new TableRow(index + 1, cells, header, context));
 
-  const notes = describeIgnoredColumns(header);
+  const tableRows: TableRow[] = [];
+  const omittedLabels: string[] = [];
+  for (const [index, cells] of dataRows) {
+    if (isFootnoteOrTotal(cells)) {
+      const text = listFilledCells(cells).join(' ');
+      omittedLabels.push(`row ${index + 1} (${quoteValue(text)})`);
+    } else if (matchesFilters(cells)) {
+      tableRows.push(new TableRow(index + 1, cells, header, context));
+    }
+  }
+
+  const notes = [
+    ...describeIgnoredColumns(header),
+    ...describeOmittedRows('a footnote or a total', omittedLabels),
+  ];
   if (filters.length > 0) {
     const summary = `--where matches ${tableRows.length} of ${dataRows.length} rows`;
     if (tableRows.length === 0) {

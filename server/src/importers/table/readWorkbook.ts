@@ -1,51 +1,17 @@
-import { strFromU8, unzipSync } from 'fflate';
 import readExcelFile, { type Row, type Sheet } from 'read-excel-file/universal';
 
 import { toCityTime } from '../../domain/cityTime.js';
 import { toComparisonKey } from '../../domain/text.js';
 import { getErrorMessage, UsageError } from '../../errors.js';
 import { quoteValue } from '../candidate.js';
-import { assertSheetCellCount, assertWorkbookSize } from '../limits.js';
+import {
+  listSheetLayouts,
+  unzipWorkbook,
+  zipNormalizedWorkbook,
+  type SheetLayout,
+} from './workbookXml.js';
 
-const ERA_FORMAT_PATTERN = /formatCode="((?:\[[^\]"]*\])?g{1,3}e[^"]*)"/;
-const FILLED_CELL_PATTERN = /<(?:\w+:)?c\s[^<>]*?\br="([A-Z]+)(\d+)"[^<>/]*>/g;
-
-/** read-excel-file allocates every cell up to the last filled row and column. */
-function countSheetCells(sheetXml: string): number {
-  let rowCount = 0;
-  let columnCount = 0;
-  for (const [, letters = '', row] of sheetXml.matchAll(FILLED_CELL_PATTERN)) {
-    const column = [...letters].reduce(
-      (total, letter) => total * 26 + parseInt(letter, 36) - 9,
-      0,
-    );
-    rowCount = Math.max(rowCount, Number(row));
-    columnCount = Math.max(columnCount, column);
-  }
-  return rowCount * columnCount;
-}
-
-/** Returns the XML of the sheets and the styles. */
-function unzipWorkbook(content: Uint8Array): string[] {
-  let byteCount = 0;
-  const files = unzipSync(content, {
-    // fflate never inflates an entry past its declared size.
-    filter({ name, originalSize }) {
-      byteCount += originalSize;
-      assertWorkbookSize(byteCount);
-      return name.includes('worksheets/') || name.endsWith('styles.xml');
-    },
-  });
-  return Object.values(files).map(file => strFromU8(file));
-}
-
-/** read-excel-file reads a 和暦 cell as a date only if told its exact format. */
-function findEraDateFormat(xmlFiles: string[]): string | undefined {
-  return xmlFiles
-    .map(xml => ERA_FORMAT_PATTERN.exec(xml)?.[1])
-    .find(Boolean)
-    ?.replaceAll('&quot;', '"');
-}
+type WorkbookSheet = Sheet & Partial<SheetLayout>;
 
 /** Excel's wall-clock values arrive as UTC, and a time alone as a day in 1899. */
 function formatDateCell(cell: Date): string {
@@ -64,14 +30,29 @@ function formatCell(cell: Row[number]): string {
   return cell instanceof Date ? formatDateCell(cell) : String(cell ?? '');
 }
 
-async function readSheets(content: Uint8Array): Promise<Sheet[]> {
+/** Only the first cell of a merged range holds the value that its rows share. */
+function fillMergedCells({ data, mergedRanges = [] }: WorkbookSheet): void {
+  const filledRows = new Set(
+    data.filter(row => row.some(cell => cell !== null)),
+  );
+  for (const { first, last } of mergedRanges) {
+    const value = data[first.rowIndex]?.[first.columnIndex] ?? null;
+    for (const row of data.slice(first.rowIndex + 1, last.rowIndex + 1)) {
+      if (value !== null && filledRows.has(row)) {
+        row[first.columnIndex] = value;
+      }
+    }
+  }
+}
+
+async function readSheets(content: Uint8Array): Promise<WorkbookSheet[]> {
   try {
-    const xmlFiles = unzipWorkbook(content);
-    xmlFiles.forEach(xml => assertSheetCellCount(countSheetCells(xml)));
-    return await readExcelFile(content, {
+    const files = unzipWorkbook(content);
+    const layouts = listSheetLayouts(files);
+    const sheets = await readExcelFile(zipNormalizedWorkbook(files), {
       trim: false,
-      dateFormat: findEraDateFormat(xmlFiles),
     });
+    return sheets.map((sheet, index) => ({ ...sheet, ...layouts[index] }));
   } catch (error) {
     if (error instanceof UsageError) {
       throw error;
@@ -82,15 +63,16 @@ async function readSheets(content: Uint8Array): Promise<Sheet[]> {
   }
 }
 
-/** Reads the sheet `sheetName`, or the first sheet, as rows of text. */
+/** Reads the sheet `sheetName`, or the first visible one, as rows of text. */
 export async function readWorkbook(
   content: Uint8Array,
   sheetName?: string,
 ): Promise<string[][]> {
   const sheets = await readSheets(content);
-  const selectedSheet = sheets.find(
-    ({ sheet }) =>
-      !sheetName || toComparisonKey(sheet) === toComparisonKey(sheetName),
+  const selectedSheet = sheets.find(({ sheet, isHidden }) =>
+    sheetName
+      ? toComparisonKey(sheet) === toComparisonKey(sheetName)
+      : !isHidden,
   );
   if (!selectedSheet) {
     const names = sheets.map(({ sheet }) => quoteValue(sheet)).join(', ');
@@ -98,5 +80,6 @@ export async function readWorkbook(
       `no sheet ${quoteValue(sheetName)}; expected one of ${names}`,
     );
   }
+  fillMergedCells(selectedSheet);
   return selectedSheet.data.map(row => row.map(formatCell));
 }

@@ -1,7 +1,7 @@
 import { normalizeText } from '../../domain/text.js';
 import { UsageError } from '../../errors.js';
 import { quoteValue } from '../candidate.js';
-import type { Columns } from './tableFormat.js';
+import type { Columns } from './columns.js';
 
 /** A title and notes may fill the rows above the header. */
 export const HEADER_SEARCH_ROW_COUNT = 30;
@@ -105,8 +105,12 @@ export class HeaderMatcher {
     return { rowIndex, names, indexesByField };
   }
 
+  findField(name: string): string | undefined {
+    return this.fieldsByKey.get(getHeaderKey(name));
+  }
+
   private getFields(names: string[]): (string | undefined)[] {
-    return names.map(name => this.fieldsByKey.get(getHeaderKey(name)));
+    return names.map(name => this.findField(name));
   }
 
   private listFields(): string {

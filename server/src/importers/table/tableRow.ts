@@ -5,13 +5,14 @@ import {
   type Fields,
   type ItemError,
 } from '../candidate.js';
-import { unescapeCell } from './cellEscaping.js';
+import { isFormulaError, unescapeCell } from './cellEscaping.js';
 import {
   TRANSLATION_SUFFIX,
   type CellContext,
   type CellParser,
   type Columns,
-} from './tableFormat.js';
+} from './columns.js';
+import { listFilledCells } from './rowKinds.js';
 import type { TableHeader } from './tableHeader.js';
 
 /** Reads one data row's cells by field name, and collects their errors. */
@@ -25,13 +26,26 @@ export class TableRow {
     readonly context: CellContext,
   ) {
     const columnCount = header.names.length;
-    const extraCell = cells.slice(columnCount).find(cell => cell.trim());
+    const [extraCell] = listFilledCells(cells.slice(columnCount));
     if (extraCell) {
       this.errors.push({
         location: `${this.label}, value ${quoteValue(extraCell)}`,
         message: `expected ${columnCount} cells, as in the header; quote a cell that contains the delimiter`,
       });
     }
+    for (const [field, index] of header.indexesByField) {
+      if (isFormulaError(cells[index]?.trim() ?? '')) {
+        this.addError(field, 'expected a value, not the error of a formula');
+      }
+    }
+  }
+
+  /** Whether the row fills only one of several columns. */
+  get hasSingleValue(): boolean {
+    return (
+      listFilledCells(this.cells).length === 1 &&
+      listFilledCells(this.header.names).length > 1
+    );
   }
 
   get label(): string {

@@ -2,11 +2,8 @@ import { stringify } from 'csv-stringify/sync';
 
 import type { ContentItem } from '../../schemas/publication.js';
 import type { Fields } from '../candidate.js';
-import {
-  TRANSLATION_SUFFIX,
-  type CellContext,
-  type TableFormat,
-} from './tableFormat.js';
+import { TRANSLATION_SUFFIX, type CellContext } from './columns.js';
+import type { TableFormat } from './tableFormat.js';
 
 function getTranslationFields(item: ContentItem): Fields {
   const translation = 'translations' in item ? item.translations?.en : {};

@@ -1,6 +1,6 @@
 import type { Pool } from 'pg';
 
-import type { CellContext } from '../../importers/table/tableFormat.js';
+import type { CellContext } from '../../importers/table/columns.js';
 import { listItems } from '../../repositories/contentRepository.js';
 
 /** What every content command works on. */

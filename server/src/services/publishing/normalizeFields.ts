@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 import { isFields, type Fields } from '../../importers/candidate.js';
 import type { Dataset } from '../../schemas/datasets.js';
 import { PUBLICATION_SCHEMAS } from '../../schemas/publication.js';
@@ -13,36 +11,35 @@ function trimText(text: string): string {
 }
 
 /** Returns undefined for null, blank text, and an object of such values. */
-function normalizeOptionalValue(value: unknown): unknown {
+function normalizeValue(value: unknown): unknown {
   if (typeof value === 'string') {
     return trimText(value) || undefined;
   }
-  if (!isFields(value)) {
-    return value ?? undefined;
+  if (Array.isArray(value)) {
+    return value.map(normalizeValue);
   }
-  const entries = Object.entries(value)
-    .map(([key, child]) => [key, normalizeOptionalValue(child)])
-    .filter(([, child]) => child !== undefined);
-  return entries.length > 0 ? Object.fromEntries(entries) : undefined;
+  if (isFields(value)) {
+    const fields = normalizeObject(value, Object.keys(value));
+    return Object.keys(fields).length > 0 ? fields : undefined;
+  }
+  return value ?? undefined;
+}
+
+function normalizeObject(fields: Fields, fieldNames: string[]): Fields {
+  return Object.fromEntries(
+    fieldNames
+      .map(name => [name, normalizeValue(fields[name])])
+      .filter(([, value]) => value !== undefined),
+  );
 }
 
 /**
  * Gives equal content one representation, whatever its file format: known
- * fields only, trimmed text, LF line ends, and no empty optional field.
+ * fields only, trimmed text, LF line ends, and no null or blank field.
  */
 export function normalizeFields(dataset: Dataset, fields: Fields): Fields {
-  const { shape } = PUBLICATION_SCHEMAS[dataset];
-  const normalizedFields: Fields = {};
-  for (const [field, schema] of Object.entries(shape)) {
-    let value = fields[field];
-    if (schema instanceof z.ZodOptional) {
-      value = normalizeOptionalValue(value);
-    } else if (typeof value === 'string') {
-      value = trimText(value);
-    }
-    if (value !== undefined) {
-      normalizedFields[field] = value;
-    }
-  }
-  return normalizedFields;
+  return normalizeObject(
+    fields,
+    Object.keys(PUBLICATION_SCHEMAS[dataset].shape),
+  );
 }

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import { CONTROL_CHARACTER_PATTERN } from '../../domain/text.js';
 import {
   isFields,
   type Candidate,
@@ -15,7 +16,7 @@ import { deriveId, getItemKey, isDerivedFacilityId } from './itemIdentity.js';
 import { normalizeFields } from './normalizeFields.js';
 
 /** Characters that PostgreSQL rejects, or that only a wrong decoding produces. */
-const CORRUPT_TEXT_PATTERN = /[\0\p{Surrogate}\u0080-\u009F\uFFFD]/u;
+const CORRUPT_TEXT_PATTERN = /[\p{Surrogate}\u0080-\u009F\uFFFD]/u;
 
 interface ValidationContext {
   dataset: Dataset;
@@ -66,7 +67,10 @@ function findCorruptText(value: unknown, path: string[] = []): FieldIssue[] {
       findCorruptText(child, [...path, field]),
     );
   }
-  return typeof value === 'string' && CORRUPT_TEXT_PATTERN.test(value)
+  const isCorrupt =
+    typeof value === 'string' &&
+    (CONTROL_CHARACTER_PATTERN.test(value) || CORRUPT_TEXT_PATTERN.test(value));
+  return isCorrupt
     ? [{ path, message: 'expected text without control or garbled characters' }]
     : [];
 }
@@ -137,7 +141,10 @@ export function validateCandidates(
     const fields = completeFields(candidate.fields, context);
     const key = getItemKey(fields);
     const earlierCandidate = candidatesByKey.get(key);
-    const { data: item, error } = schema.safeParse(fields);
+    const { data: item, error } = schema.safeParse(fields, {
+      error: ({ input }) =>
+        input === undefined ? 'expected a value' : undefined,
+    });
     const errors = listErrors(candidate, [
       ...(error?.issues ?? []),
       ...findCorruptText(fields),
