@@ -62,7 +62,23 @@ describe('facilities', () => {
     ]);
   });
 
-  test('merges a place that two sources list', async () => {
+  test.each(['a', 'b'])(
+    'omits a phone number that source %s of two hides',
+    async hidingSource => {
+      for (const source of ['a', 'b']) {
+        const facility = buildFacility({
+          id: undefined,
+          phone: '011-000-0001',
+          phoneVisible: source !== hidingSource,
+        });
+        await publishItems('facilities', [facility], { source });
+      }
+      const items = await fetchItems(await startTestServer(), 'facilities');
+      expect(items.map(({ phone }) => phone)).toEqual([undefined]);
+    },
+  );
+
+  test('merges a facility that two sources list', async () => {
     await publishItems('facilities', [buildFacility({ id: undefined })], {
       source: 'a',
     });

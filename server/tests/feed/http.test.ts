@@ -20,12 +20,12 @@ async function fetchEtag(
   return (await request(serverUrl).get(`/feed/${dataset}`)).get('ETag') ?? '';
 }
 
-test('serves a dataset that was never published as an empty list', async () => {
-  const serverUrl = await startTestServer();
-  for (const dataset of DATASETS.filter(name => name !== 'wards')) {
-    expect(await fetchItems(serverUrl, dataset)).toEqual([]);
-  }
-});
+test.each(DATASETS.filter(name => name !== 'wards'))(
+  'serves %s as an empty list before its first publication',
+  async dataset => {
+    expect(await fetchItems(await startTestServer(), dataset)).toEqual([]);
+  },
+);
 
 test.each([
   ['gzip, deflate, br', 'br'],

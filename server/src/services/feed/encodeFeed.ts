@@ -6,6 +6,8 @@ import type { FeedItem } from '../../schemas/datasets.js';
 
 /** The default of 11 takes seconds on a large dataset and delays publication. */
 const BROTLI_QUALITY = 6;
+/** 1 MiB. The default of 4 MiB takes more memory and compresses no better. */
+const BROTLI_WINDOW_BITS = 20;
 const HASH_LENGTH = 27;
 
 const compressWithGzip = promisify(gzip);
@@ -16,16 +18,26 @@ export interface EncodedFeed {
   bodies: Record<'identity' | 'gzip' | 'br', Buffer>;
 }
 
-/** Item by item: one string of a whole dataset raises the peak memory. */
+function* generateJsonChunks(items: FeedItem[]): Generator<string> {
+  yield '{"items":[';
+  for (const [index, item] of items.entries()) {
+    yield (index > 0 ? ',' : '') + JSON.stringify(item);
+  }
+  yield ']}';
+}
+
+/** Measures, then writes: a second copy of a dataset raises the peak memory. */
 function serializeFeed(items: FeedItem[]): Buffer {
-  const itemBuffers = items.map((item, index) =>
-    Buffer.from((index > 0 ? ',' : '') + JSON.stringify(item)),
-  );
-  return Buffer.concat([
-    Buffer.from('{"items":['),
-    ...itemBuffers,
-    Buffer.from(']}'),
-  ]);
+  let byteCount = 0;
+  for (const chunk of generateJsonChunks(items)) {
+    byteCount += Buffer.byteLength(chunk);
+  }
+  const body = Buffer.alloc(byteCount);
+  let offset = 0;
+  for (const chunk of generateJsonChunks(items)) {
+    offset += body.write(chunk, offset);
+  }
+  return body;
 }
 
 export async function encodeFeed(items: FeedItem[]): Promise<EncodedFeed> {
@@ -33,7 +45,10 @@ export async function encodeFeed(items: FeedItem[]): Promise<EncodedFeed> {
   const [gzipBody, brotliBody] = await Promise.all([
     compressWithGzip(identity, { level: constants.Z_BEST_COMPRESSION }),
     compressWithBrotli(identity, {
-      params: { [constants.BROTLI_PARAM_QUALITY]: BROTLI_QUALITY },
+      params: {
+        [constants.BROTLI_PARAM_QUALITY]: BROTLI_QUALITY,
+        [constants.BROTLI_PARAM_LGWIN]: BROTLI_WINDOW_BITS,
+      },
     }),
   ]);
   const digest = createHash('sha256').update(identity).digest('base64url');

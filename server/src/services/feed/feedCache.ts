@@ -11,16 +11,11 @@ import { loadViewBuilder, type ViewBuilder } from './feedViews.js';
 
 const POLL_INTERVAL_MS = 500;
 
-interface DatasetContent {
-  revision?: string;
-  buildView: ViewBuilder;
-}
-
 interface CacheEntry {
-  content: DatasetContent;
+  revision?: string;
   encodedFeed: EncodedFeed;
-  validFrom: number;
-  validUntil: number;
+  /** Only a dataset that depends on time keeps its items, in `buildView`. */
+  expiry?: { validFrom: number; validUntil: number; buildView: ViewBuilder };
 }
 
 /**
@@ -90,9 +85,9 @@ export class FeedCache {
 
   private async rebuildExpiredEntries(): Promise<void> {
     const now = Date.now();
-    for (const [dataset, { content, validFrom, validUntil }] of this.entries) {
-      if (now < validFrom || now >= validUntil) {
-        await this.buildEntry(dataset, content);
+    for (const [dataset, { revision, expiry }] of this.entries) {
+      if (expiry && (now < expiry.validFrom || now >= expiry.validUntil)) {
+        await this.buildEntry(dataset, revision, expiry.buildView);
       }
     }
   }
@@ -103,26 +98,29 @@ export class FeedCache {
     for (const dataset of DATASETS) {
       const revision = revisions.get(dataset);
       const entry = this.entries.get(dataset);
-      if (!entry || entry.content.revision !== revision) {
+      if (!entry || entry.revision !== revision) {
         const buildView = await loadViewBuilder(this.database, dataset);
-        await this.buildEntry(dataset, { revision, buildView });
+        await this.buildEntry(dataset, revision, buildView);
       }
     }
   }
 
   private async buildEntry(
     dataset: Dataset,
-    content: DatasetContent,
+    revision: string | undefined,
+    buildView: ViewBuilder,
   ): Promise<void> {
     const now = Date.now();
     const { utcOffsetMinutes } = this;
-    const { items, validUntil } = content.buildView({ now, utcOffsetMinutes });
+    const { items, validUntil } = buildView({ now, utcOffsetMinutes });
     const encodedFeed = await encodeFeed(items);
     this.entries.set(dataset, {
-      content,
+      revision,
       encodedFeed,
-      validFrom: now,
-      validUntil,
+      expiry:
+        validUntil === undefined
+          ? undefined
+          : { validFrom: now, validUntil, buildView },
     });
     this.logger.debug({ dataset, itemCount: items.length }, 'dataset encoded');
   }

@@ -3,11 +3,13 @@ import type { FeedItem } from '../../schemas/datasets.js';
 type Facility = FeedItem<'facilities'>;
 
 function mergeFacilities(first: Facility, second: Facility): Facility {
+  const isPhoneHidden = second.phone !== undefined && !second.phoneVisible;
   return {
     ...first,
     category: first.category === 'public' ? second.category : first.category,
     amenities: [...new Set([...first.amenities, ...second.amenities])],
     hours: first.hours || second.hours,
+    phoneVisible: first.phoneVisible && !isPhoneHidden,
   };
 }
 

@@ -14,8 +14,8 @@ import { buildFeedFacilities } from './feedFacilities.js';
 /** The items that the feed serves at one time. */
 interface FeedView {
   items: FeedItem[];
-  /** The timestamp at which time alone may change `items`. */
-  validUntil: number;
+  /** When time alone next changes `items`; absent if they never depend on it. */
+  validUntil?: number;
 }
 
 interface ViewTime {
@@ -46,7 +46,7 @@ function buildNoticesView(
   notices: ContentItem<'notices'>[],
   { now }: ViewTime,
 ): FeedView {
-  const view: FeedView = { items: [], validUntil: Infinity };
+  const view: Required<FeedView> = { items: [], validUntil: Infinity };
   for (const notice of notices) {
     const start = Date.parse(notice.publishedAt);
     const end = notice.expiresAt ? Date.parse(notice.expiresAt) : Infinity;
@@ -101,11 +101,11 @@ export async function loadViewBuilder(
     }
     case 'facilities': {
       const items = buildFeedFacilities(await listItems(database, dataset));
-      return () => ({ items, validUntil: Infinity });
+      return () => ({ items });
     }
     default: {
       const items = await listItems(database, dataset);
-      return () => ({ items, validUntil: Infinity });
+      return () => ({ items });
     }
   }
 }
