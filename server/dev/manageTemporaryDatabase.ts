@@ -4,12 +4,12 @@ import { program } from 'commander';
 
 import { printLine, runCommand } from '../src/cli/command.js';
 import { UsageError } from '../src/errors.js';
+import { loadDevelopmentConfig } from './developmentConfig.js';
 import {
   createDatabaseIfMissing,
   dropDatabase,
-  loadDevelopmentConfig,
   replaceDatabaseName,
-} from './developmentDatabase.js';
+} from './repositories/databaseMaintenance.js';
 
 const NAME_INFIX = '_temporary_';
 /** PostgreSQL truncates a name at 63 bytes, which must not remove the suffix. */

@@ -23,6 +23,7 @@ import {
   DEFAULT_SOURCE,
   planPublication,
 } from '../src/services/publishing/publicationPlan.js';
+import { hasTable } from './repositories/databaseMaintenance.js';
 
 const SAMPLE_SOURCE = 'sample';
 const SEED_DESCRIPTION = 'development seed';
@@ -52,10 +53,9 @@ async function readSeedFiles(directory: string): Promise<SeedFile[]> {
 
 /** Runs before the migrations, so that a production schema is not changed. */
 async function assertDevelopmentDatabase(pool: Pool): Promise<void> {
-  const { rowCount } = await pool.query(
-    `SELECT WHERE to_regclass('publications') IS NOT NULL`,
-  );
-  const publications = rowCount === 0 ? [] : await listPublications(pool, {});
+  const publications = (await hasTable(pool, 'publications'))
+    ? await listPublications(pool, {})
+    : [];
   const hasSample = publications.some(({ source }) => source === SAMPLE_SOURCE);
   if (publications.length > 0 && !hasSample) {
     throw new UsageError(

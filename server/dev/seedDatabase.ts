@@ -5,10 +5,8 @@ import {
 } from '../src/cli/command.js';
 import { UsageError } from '../src/errors.js';
 import { withDatabase } from '../src/repositories/database.js';
-import {
-  createDatabaseIfMissing,
-  loadDevelopmentConfig,
-} from './developmentDatabase.js';
+import { loadDevelopmentConfig } from './developmentConfig.js';
+import { createDatabaseIfMissing } from './repositories/databaseMaintenance.js';
 import { seedContent } from './seedContent.js';
 
 await runCommand(async () => {

@@ -1,5 +1,5 @@
 import { runCommand } from '../src/cli/command.js';
-import { loadDevelopmentConfig } from './developmentDatabase.js';
+import { loadDevelopmentConfig } from './developmentConfig.js';
 
 await runCommand(async () => {
   process.env.DATABASE_URL = loadDevelopmentConfig().databaseUrl;

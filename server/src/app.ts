@@ -30,7 +30,6 @@ export function createApp({
 }: AppDependencies): Express {
   const openApiDocument = buildOpenApiDocument();
   const app = express();
-  app.disable('x-powered-by');
   app.set('trust proxy', config.trustProxy);
 
   if (logger.isLevelEnabled('debug')) {

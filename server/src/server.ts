@@ -15,7 +15,7 @@ const SHUTDOWN_TIMEOUT_MS = 8_000;
 /** Longer than a reverse proxy's usual 60 s, so that the proxy closes first. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
-export interface RunningServer {
+interface RunningServer {
   port: number;
   /** Finishes the requests in flight, then releases every resource. */
   close(): Promise<void>;

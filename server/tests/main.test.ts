@@ -1,5 +1,3 @@
-import { once } from 'node:events';
-
 import { expect, test } from 'vitest';
 
 import {
@@ -7,7 +5,7 @@ import {
   startOutage,
   useEmptyDatabase,
 } from './support/database.js';
-import { runScript, spawnScript } from './support/processes.js';
+import { runScript, startServerProcess } from './support/processes.js';
 
 useEmptyDatabase();
 
@@ -33,11 +31,6 @@ test('asks for the migrations when the tables are missing', async () => {
 
 test('exits with code 0 on SIGTERM', async () => {
   await runScript(['src/cli/migrate.ts']);
-  const child = spawnScript(['src/main.ts'], { LOG_LEVEL: 'info' });
-  let log = '';
-  child.stdout.on('data', chunk => (log += chunk));
-  await expect.poll(() => log).toContain('server listening');
-
-  child.kill('SIGTERM');
-  expect(await once(child, 'exit')).toEqual([0, null]);
+  const { stopProcess } = await startServerProcess();
+  expect((await stopProcess()).exitCode).toBe(0);
 });

@@ -25,9 +25,13 @@ async function seedNotices(notices = buildNotices('sample')): Promise<void> {
   await seedContent(getStore().pool, path.dirname(filePath), 540);
 }
 
-test('publishes the reference content and the sample', async () => {
+test('publishes the reference content', async () => {
   await seedNotices();
   expect(await listStoredIds('wards')).toHaveLength(10);
+});
+
+test('publishes the sample', async () => {
+  await seedNotices();
   expect(await listStoredIds('notices')).toEqual(['sample']);
 });
 

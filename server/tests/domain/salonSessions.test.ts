@@ -113,7 +113,10 @@ test('the window covers any day and the 75 days after it', () => {
   const property = fc.property(fc.nat(20_000), dayCount => {
     const today = addDays('2020-01-01', dayCount);
     const { firstDate, lastDate } = getSessionWindow(today);
-    expect(firstDate <= today && lastDate >= addDays(today, 75)).toBe(true);
+    expect(Date.parse(firstDate)).toBeLessThanOrEqual(Date.parse(today));
+    expect(Date.parse(lastDate)).toBeGreaterThanOrEqual(
+      Date.parse(addDays(today, 75)),
+    );
   });
   fc.assert(property, { seed: 1 });
 });

@@ -1,5 +1,5 @@
 import request from 'supertest';
-import { describe, expect, test, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { MAX_REQUESTS_PER_MINUTE } from '../../src/routes/routes.js';
 import {
@@ -79,6 +79,14 @@ describe('the request body', () => {
 });
 
 describe('the rate limit', () => {
+  // The limiter's window must not end during a test.
+  beforeEach(() => {
+    vi.useFakeTimers({ toFake: ['Date', 'setInterval', 'clearInterval'] });
+  });
+  afterEach(() => {
+    vi.useRealTimers();
+  });
+
   async function exhaustRateLimit(
     address: string,
   ): Promise<(address: string) => request.Test> {

@@ -3,13 +3,13 @@ import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 import { afterAll, beforeAll, beforeEach, onTestFinished } from 'vitest';
 
+import { loadDevelopmentConfig } from '../../dev/developmentConfig.js';
 import {
   createDatabaseIfMissing,
   dropDatabase,
-  loadDevelopmentConfig,
   replaceDatabaseName,
   runMaintenanceStatement,
-} from '../../dev/developmentDatabase.js';
+} from '../../dev/repositories/databaseMaintenance.js';
 import { createJsonCandidate } from '../../src/importers/jsonImporter.js';
 import { openDatabase } from '../../src/repositories/database.js';
 import { applyMigrations } from '../../src/repositories/migrations.js';

@@ -1,7 +1,5 @@
-import {
-  loadDevelopmentConfig,
-  runMaintenanceStatement,
-} from '../../dev/developmentDatabase.js';
+import { loadDevelopmentConfig } from '../../dev/developmentConfig.js';
+import { runMaintenanceStatement } from '../../dev/repositories/databaseMaintenance.js';
 import { runCommand } from '../../src/cli/command.js';
 
 /** Ends the run with one line if PostgreSQL is unreachable. */

@@ -1,19 +1,11 @@
 import pg from 'pg';
 
-import { loadConfig, type Config } from '../src/config.js';
-import { withDatabase } from '../src/repositories/database.js';
+import {
+  withDatabase,
+  type Database,
+} from '../../src/repositories/database.js';
 
-const DEFAULT_DATABASE_URL =
-  'postgres://postgres:postgres@localhost:5432/enaga_dev';
 const UNKNOWN_DATABASE_CODE = '3D000';
-
-/** Loads the configuration, with the default login if DATABASE_URL is unset. */
-export function loadDevelopmentConfig(): Config {
-  return loadConfig({
-    ...process.env,
-    DATABASE_URL: process.env.DATABASE_URL || DEFAULT_DATABASE_URL,
-  });
-}
 
 export function replaceDatabaseName(databaseUrl: string, name: string): string {
   const url = new URL(databaseUrl);
@@ -60,4 +52,15 @@ export async function dropDatabase(databaseUrl: string): Promise<void> {
     databaseUrl,
     `DROP DATABASE IF EXISTS ${getQuotedDatabaseName(databaseUrl)} WITH (FORCE)`,
   );
+}
+
+export async function hasTable(
+  database: Database,
+  tableName: string,
+): Promise<boolean> {
+  const { rowCount } = await database.query(
+    'SELECT WHERE to_regclass($1) IS NOT NULL',
+    [tableName],
+  );
+  return rowCount === 1;
 }
