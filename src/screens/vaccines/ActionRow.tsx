@@ -30,5 +30,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: SPACING.sm,
   },
-  texts: { flexGrow: 1, flexShrink: 1 },
+  // No `flexShrink`: Yoga would ignore the basis, and the row would not wrap.
+  texts: { flexGrow: 1, maxWidth: '100%' },
 });
