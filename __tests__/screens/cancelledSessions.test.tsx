@@ -35,7 +35,7 @@ async function cancelSession(
 
 test('Home’s alert for a saved salon opens the salon', async () => {
   await cancelSession();
-  await pressButton(/^Session cancelled/);
+  await pressButton(/^Today · Saved salon/);
   await waitForRequests();
   expect(screen.getByText(salon.notes)).toBeOnTheScreen();
 });

@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { PressableCard } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
 import { Illustration } from '../../components/Illustration';
 import type { InboxItem } from '../../domain/inbox';
 import { useInboxItemText } from '../../hooks/useInboxItemText';
@@ -12,15 +14,28 @@ import { useOpenInboxItem } from '../../hooks/useOpenInboxItem';
 import { useAppSelector } from '../../store/hooks';
 import { selectUnreadIds } from '../../store/selectors/inboxSelectors';
 import { SPACING } from '../../theme/metrics';
-import { DismissButton } from '../shared/DismissButton';
+import { useTheme } from '../../theme/theme';
 import { ReminderPicture } from './ReminderPicture';
 
 const PICTURE_SIZE = 30;
 
-const ITEM_ILLUSTRATIONS = {
-  notice: 'megaphone',
-  cancellation: 'teddyBear',
-} as const;
+function ItemPicture({ item }: { item: InboxItem }): ReactElement {
+  const { tones } = useTheme();
+  switch (item.kind) {
+    case 'reminder':
+      return <ReminderPicture group={item.group} size={PICTURE_SIZE} />;
+    case 'notice':
+      return <Illustration name="megaphone" size={PICTURE_SIZE} />;
+    case 'cancellation':
+      return (
+        <Icon
+          name="calendar-remove"
+          size={PICTURE_SIZE}
+          color={tones.error.foreground}
+        />
+      );
+  }
+}
 
 interface InboxCardProps {
   item: InboxItem;
@@ -29,6 +44,7 @@ interface InboxCardProps {
 
 export function InboxCard({ item, onDismiss }: InboxCardProps): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { title, body, caption } = useInboxItemText(item);
   const openInboxItem = useOpenInboxItem();
   const isUnread = useAppSelector(selectUnreadIds).includes(item.id);
@@ -36,17 +52,18 @@ export function InboxCard({ item, onDismiss }: InboxCardProps): ReactElement {
     <PressableCard
       onPress={() => openInboxItem(item)}
       style={styles.card}
-      cornerControl={<DismissButton title={title} onPress={onDismiss} />}
+      cornerControl={
+        <IconButton
+          variant="plain"
+          icon="close"
+          color={colors.textSecondary}
+          accessibilityLabel={t('notifications.inbox.dismiss', { title })}
+          onPress={onDismiss}
+        />
+      }
     >
       <View style={styles.header}>
-        {item.kind === 'reminder' ? (
-          <ReminderPicture group={item.group} size={PICTURE_SIZE} />
-        ) : (
-          <Illustration
-            name={ITEM_ILLUSTRATIONS[item.kind]}
-            size={PICTURE_SIZE}
-          />
-        )}
+        <ItemPicture item={item} />
         <View style={styles.captions}>
           <AppText
             variant="caption"

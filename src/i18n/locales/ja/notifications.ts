@@ -14,7 +14,7 @@ export const notifications = {
       checkupAndVaccines: '{{name}}の健診と予防接種のご案内',
     },
     fromDate: '{{date}}から：{{subjects}}',
-    savedEvent: '{{start}}から開催',
+    savedEvent: '{{start}}〜',
   },
   cancellation: {
     label: 'サロン',
@@ -31,16 +31,14 @@ export const notifications = {
     undo: '元に戻す',
     empty: {
       title: 'お知らせはまだありません',
-      message:
-        'リマインダーや、ご家庭に合った市からのお知らせがここに届きます。',
+      message: '市からのお知らせや、予定のリマインダーがここに届きます。',
     },
   },
   upcoming: {
-    count_other: '{{count}}件・各日{{time}}に通知します',
+    count_other: '全{{count}}件・{{time}}にお知らせします',
     empty: {
       title: '通知の予定はありません',
-      message:
-        'お子さんの予防接種や健診、お気に入りのイベントの通知予定がここに並びます。',
+      message: '予防接種や健診、お気に入りのイベントの予定が並びます。',
     },
     off: {
       title: 'リマインダーはオフです',
@@ -58,7 +56,7 @@ export const notifications = {
     wardNotices: '区からのお知らせ',
     noWard: 'お住まいの区を選ぶと届きます',
     privacy:
-      'お知らせはこの端末の中で選ばれるため、お住まいの区やお子さんの年齢が市に伝わることはありません。届くまでに時間がかかることがあるので、緊急時の情報源にはしないでください。',
+      'お住まいの区やお子さんの年齢が市に伝わることはありません。通知は遅れることがあるため、緊急時はほかの方法で情報をご確認ください。',
   },
   permission: {
     title: '大切な時期をお知らせ',
