@@ -4,7 +4,8 @@ import { DAY_MS } from '../../src/domain/calendarDate';
 import { buildPregnancy, NOW } from '../support/factories';
 import { FULL_FAMILY } from '../support/fullFamily';
 import { relaunchApp, renderApp } from '../support/renderApp';
-import { buildBackupBytes, readRecordsWithPhotos } from '../support/thunkPhone';
+import { readRecordsWithPhotos } from '../support/storedData';
+import { buildBackupBytes } from '../support/thunkPhone';
 import { pressButton } from '../support/userActions';
 
 const [hana] = FULL_FAMILY.profile;

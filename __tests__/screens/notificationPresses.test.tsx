@@ -44,7 +44,11 @@ function getSelectedTab(name: string | RegExp) {
 
 test('a reminder for several doses opens that child’s vaccines', async () => {
   const phone = await renderApp(SIBLINGS);
-  const { data } = findPendingNotification(phone, 'Hana', '5-in-1, dose 1');
+  const { data } = findPendingNotification(
+    phone,
+    'Hana',
+    '5-in-1, dose\u00a01',
+  );
   await pressNotification(phone, data);
   expect(getSelectedTab('Vaccines')).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: /^Hana/ })).toBeChecked();

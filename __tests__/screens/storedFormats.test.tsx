@@ -10,11 +10,8 @@ import snapshot from '../fixtures/v1/storage.json';
 import { NOW } from '../support/factories';
 import { FULL_FAMILY } from '../support/fullFamily';
 import { createPhone, launchApp } from '../support/renderApp';
-import {
-  createThunkPhone,
-  readRecordsWithPhotos,
-  restoreBytes,
-} from '../support/thunkPhone';
+import { readRecordsWithPhotos } from '../support/storedData';
+import { createThunkPhone, restoreBytes } from '../support/thunkPhone';
 
 // The fixtures are what version 1 wrote. When a test here fails, add a
 // migration as docs/formats.md describes; never regenerate the fixtures.

@@ -12,11 +12,11 @@ import {
 import { loadRecords, saveRecords } from '../../src/store/thunks/recordThunks';
 import { buildChild, buildDiaryEntry, NOW } from '../support/factories';
 import { FULL_FAMILY } from '../support/fullFamily';
+import { readRecordsWithPhotos } from '../support/storedData';
 import {
   buildBackupBytes,
   createThunkPhone,
   exportBytes,
-  readRecordsWithPhotos,
   restoreBytes,
   type ThunkPhone,
 } from '../support/thunkPhone';

@@ -14,11 +14,11 @@ import {
 import { buildChild, buildDiaryEntry, TODAY } from '../support/factories';
 import { injectFault, type FaultMode } from '../support/faultInjector';
 import { FULL_FAMILY } from '../support/fullFamily';
+import { readRecordsWithPhotos } from '../support/storedData';
 import {
   buildBackupBytes,
   createThunkPhone,
   exportBytes,
-  readRecordsWithPhotos,
   restoreBytes,
   type ThunkPhone,
 } from '../support/thunkPhone';

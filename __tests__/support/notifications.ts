@@ -1,20 +1,15 @@
 import { createPollingPushTopics } from '../../src/adapters/pollingPushTopics';
+import { buildSavedItem } from '../../src/domain/savedItems';
 import type { Notice } from '../../src/types/feed';
 import type { SavableDataset, SavedItem } from '../../src/types/records';
-import { buildNotice } from './factories';
+import { buildNotice, NOW } from './factories';
 import type { TestPhone } from './renderApp';
 
 export function buildSavedRecord(
   dataset: SavableDataset,
   itemId: string,
 ): SavedItem {
-  return {
-    id: `${dataset}/${itemId}`,
-    dataset,
-    itemId,
-    title: 'Saved item',
-    savedAt: '2027-01-01T00:00:00.000Z',
-  };
+  return buildSavedItem({ dataset, itemId, title: 'Saved item' }, NOW);
 }
 
 /** Replaces the fake `PushTopics` with the adapter that phones use. */

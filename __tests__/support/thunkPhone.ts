@@ -6,10 +6,7 @@ import {
   seedPhone,
   type PhoneContents,
 } from '../../dev/sampleContent/families/seedPhone';
-import { getPhotoFileNames, getRecordKey } from '../../src/domain/records';
 import { createBackupFile } from '../../src/services/backup/createBackupFile';
-import { getPhotoPath } from '../../src/services/photoFiles';
-import { readRecords } from '../../src/services/recordRepository';
 import { createAppStore } from '../../src/store/createAppStore';
 import { pickBackup, restoreBackup } from '../../src/store/thunks/backupThunks';
 import { loadRecords } from '../../src/store/thunks/recordThunks';
@@ -28,22 +25,6 @@ export async function createThunkPhone(
   const { dispatch, getState } = createAppStore(dependencies);
   await dispatch(loadRecords());
   return { ...dependencies, dispatch, getState };
-}
-
-/** Returns each stored record by key, with its photos' bytes; undefined for a missing file. */
-export async function readRecordsWithPhotos({
-  databases,
-  fileSystem,
-}: FakeDependencies) {
-  const { records } = await readRecords(databases.records);
-  return Object.fromEntries(
-    records.map(tagged => {
-      const photos = getPhotoFileNames(tagged).map(fileName =>
-        fileSystem.files.get(getPhotoPath(fileSystem, fileName)),
-      );
-      return [getRecordKey(tagged), { ...tagged, photos }];
-    }),
-  );
 }
 
 export async function exportBytes(phone: ThunkPhone) {
