@@ -1,6 +1,9 @@
 import fc from 'fast-check';
 
-import { parseMeasurement } from '../../src/domain/measurements';
+import {
+  convertTypedGrams,
+  parseMeasurement,
+} from '../../src/domain/measurements';
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 500 };
 
@@ -55,4 +58,16 @@ test('text that contains a letter is never accepted', () => {
     }),
     PROPERTY_OPTIONS,
   );
+});
+
+test.each([
+  ['3050', 3.1],
+  ['２９４０', 2.9],
+  ['10200', 10.2],
+])('%j grams are %d kg', (text, expectedKg) => {
+  expect(convertTypedGrams(text)).toBe(expectedKg);
+});
+
+test.each(['55', '625', '3.05', '99999'])('%j is not read as grams', text => {
+  expect(convertTypedGrams(text)).toBeUndefined();
 });

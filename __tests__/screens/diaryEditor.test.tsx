@@ -209,3 +209,12 @@ describe('hints', () => {
     expect(screen.getByLabelText(TEXT_LABEL)).toHaveDisplayValue('High fever');
   });
 });
+
+test('a weight in grams is refused with its value in kilograms', async () => {
+  await openNewEntry();
+  await enterText('Weight', '3050');
+  await pressButton('Save');
+  expect(
+    await screen.findByText(/If that is in grams, enter 3\.1\.$/),
+  ).toBeOnTheScreen();
+});

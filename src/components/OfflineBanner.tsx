@@ -16,6 +16,15 @@ export function OfflineBanner({
   if (!status.isStale) {
     return null;
   }
+  if (status.isRefreshing) {
+    return (
+      <Banner
+        tone="info"
+        icon="refresh"
+        message={t('common.feed.refreshing')}
+      />
+    );
+  }
   const message =
     status.lastSyncedAt === undefined
       ? t('common.feed.neverSynced')

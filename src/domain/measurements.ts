@@ -17,7 +17,12 @@ export type ParsedMeasurement =
   | { status: 'malformed' | 'tooPrecise' | 'outOfRange' };
 
 const DECIMAL_PATTERN = /^(\d+\.?\d*|\.\d+)$/;
+const GRAMS_PATTERN = /^\d{4,5}$/;
 const SECOND_DECIMAL_PATTERN = /\.\d+[1-9]/;
+
+function normalizeDecimal(text: string): string {
+  return text.normalize('NFKC').trim().replace(',', '.');
+}
 
 /**
  * Parses a typed number with at most one decimal. Accepts full-width digits and
@@ -27,7 +32,7 @@ export function parseMeasurement(
   text: string,
   kind: MeasurementKind,
 ): ParsedMeasurement {
-  const normalizedText = text.normalize('NFKC').trim().replace(',', '.');
+  const normalizedText = normalizeDecimal(text);
   if (normalizedText === '') {
     return { status: 'valid', value: undefined };
   }
@@ -42,4 +47,18 @@ export function parseMeasurement(
   return value >= min && value <= max
     ? { status: 'valid', value }
     : { status: 'outOfRange' };
+}
+
+/**
+ * The paper handbook gives a baby's weight in grams. Returns the kilograms for
+ * a `text` that can only be such a weight, rounded to one decimal.
+ */
+export function convertTypedGrams(text: string): number | undefined {
+  const normalizedText = normalizeDecimal(text);
+  if (!GRAMS_PATTERN.test(normalizedText)) {
+    return undefined;
+  }
+  const weightKg = Math.round(Number(normalizedText) / 100) / 10;
+  const { min, max } = MEASUREMENT_RANGES.childWeightKg;
+  return weightKg >= min && weightKg <= max ? weightKg : undefined;
 }

@@ -4,6 +4,7 @@ import * as z from 'zod';
 
 import type { DateRange } from '../../domain/calendarDate';
 import {
+  convertTypedGrams,
   MEASUREMENT_RANGES,
   parseMeasurement,
   type MeasurementKind,
@@ -23,8 +24,18 @@ export function buildMeasurementSchema(
       return result.value;
     }
     const messageKey = result.status === 'outOfRange' ? kind : result.status;
+    const message = t(
+      `common.measurementErrors.${messageKey}`,
+      MEASUREMENT_RANGES[kind],
+    );
+    const weightKg = kind === 'childWeightKg' && convertTypedGrams(text);
     context.addIssue(
-      t(`common.measurementErrors.${messageKey}`, MEASUREMENT_RANGES[kind]),
+      weightKg
+        ? t('common.measurementErrors.grams', {
+            rangeMessage: message,
+            weightKg,
+          })
+        : message,
     );
     return z.NEVER;
   });

@@ -73,6 +73,8 @@ export const common = {
   },
   feed: {
     lastSynced: 'Offline. Last updated {{time}}',
+    refreshing: 'Updating…',
+    refreshFailed: 'Couldn’t update. Check your connection, or try later.',
     neverSynced: 'Offline. City information has not been downloaded yet.',
     offline: {
       title: 'You’re offline',
@@ -130,6 +132,7 @@ export const common = {
   measurementErrors: {
     malformed: 'Enter a number, such as 7.5.',
     tooPrecise: 'Use one decimal place at most.',
+    grams: '{{rangeMessage}} If that is in grams, enter {{weightKg}}.',
     childHeightCm: 'Enter a height between {{min}} and {{max}} cm.',
     childWeightKg: 'Enter a weight between {{min}} and {{max}} kg.',
     motherHeightCm: 'Enter a height between {{min}} and {{max}} cm.',

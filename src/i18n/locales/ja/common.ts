@@ -44,7 +44,7 @@ export const common = {
   age: {
     full: '{{years}}歳{{months}}か月{{days}}日',
     yearsAndMonths: '{{years}}歳{{months}}か月',
-    monthsAndDays: '{{months}}か月{{days}}日',
+    monthsAndDays: '生後{{months}}か月{{days}}日',
   },
   ageBands: {
     pregnancy: '妊娠中',
@@ -66,6 +66,9 @@ export const common = {
   },
   feed: {
     lastSynced: 'オフライン（最終更新 {{time}}）',
+    refreshing: '更新しています…',
+    refreshFailed:
+      '更新できませんでした。通信状況を確認するか、時間をおいてお試しください。',
     neverSynced: 'オフラインです。市の情報をまだ取得できていません。',
     offline: {
       title: 'オフラインです',
@@ -121,6 +124,7 @@ export const common = {
   measurementErrors: {
     malformed: '「7.5」のように数字で入力してください。',
     tooPrecise: '小数点以下は1桁までにしてください。',
+    grams: '{{rangeMessage}}グラムの値なら「{{weightKg}}」です。',
     childHeightCm: '身長は{{min}}〜{{max}}cmで入力してください。',
     childWeightKg: '体重は{{min}}〜{{max}}kgで入力してください。',
     motherHeightCm: '身長は{{min}}〜{{max}}cmで入力してください。',
