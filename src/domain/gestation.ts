@@ -2,6 +2,7 @@ import type { CalendarDate } from '../types/common';
 import { countDaysBetween } from './calendarDate';
 
 export const GESTATION_DAYS = 280;
+export const EARLIEST_BIRTH_WEEK = 22;
 
 export interface Gestation {
   week: number;

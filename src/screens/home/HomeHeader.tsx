@@ -8,23 +8,23 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useWards } from '../../hooks/useWards';
 import { useFormatters } from '../../i18n/LocaleProvider';
 import { useAppSelector } from '../../store/hooks';
+import { selectFamily } from '../../store/selectors/profileSelectors';
 import { selectNow, selectToday } from '../../store/slices/clockSlice';
-import { selectHomeWard } from '../../store/slices/settingsSlice';
 import { NotificationsButton } from './NotificationsButton';
 
 export function HomeHeader(): ReactElement {
   const { t } = useTranslation();
   const { formatDate, joinParts } = useFormatters();
   const navigation = useAppNavigation();
-  const { getWardName } = useWards();
+  const { formatWards } = useWards();
   const today = useAppSelector(selectToday);
   const dayPeriod = useAppSelector(state => getDayPeriod(selectNow(state)));
-  const wardId = useAppSelector(selectHomeWard);
+  const { wards } = useAppSelector(selectFamily);
   return (
     <TabHeader
       overline={joinParts([
         formatDate(today, 'long'),
-        wardId && getWardName(wardId),
+        wards.length > 0 ? formatWards(wards) : undefined,
       ])}
       title={t(`home.greetings.${dayPeriod}`)}
     >

@@ -1,14 +1,17 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ProfileAvatar } from '../../components/ProfileAvatar';
+import { getAge } from '../../domain/age';
 import { countDaysBetween } from '../../domain/calendarDate';
 import { useProfileStage } from '../../hooks/useProfileStage';
 import { useAppSelector } from '../../store/hooks';
 import { selectProfiles } from '../../store/selectors/profileSelectors';
 import { selectToday } from '../../store/slices/clockSlice';
 import { SPACING } from '../../theme/metrics';
+import type { CalendarDate } from '../../types/common';
 import type { ChildProfile } from '../../types/records';
 import { GreetingBanner } from './GreetingBanner';
 
@@ -16,6 +19,24 @@ interface ProfileBannerProps {
   profile: ChildProfile;
   isCompact: boolean;
   hasMascot: boolean;
+}
+
+/** Returns the countdown to a due date, or a birthday greeting. */
+function formatOccasion(
+  t: TFunction,
+  profile: ChildProfile,
+  today: CalendarDate,
+): string | undefined {
+  if (profile.kind === 'child') {
+    const { years, months, days } = getAge(profile.birthDate, today);
+    const isBirthday = years > 0 && months === 0 && days === 0;
+    return isBirthday ? t('home.birthday') : undefined;
+  }
+  const remainingDays = countDaysBetween(today, profile.dueDate);
+  if (remainingDays > 0) {
+    return t('home.daysToGo', { count: remainingDays });
+  }
+  return remainingDays === 0 ? t('home.dueToday') : undefined;
 }
 
 function ProfileBanner({
@@ -26,16 +47,11 @@ function ProfileBanner({
   const { t } = useTranslation();
   const today = useAppSelector(selectToday);
   const stage = useProfileStage(profile);
-  const remainingDays =
-    profile.kind === 'pregnancy' ? countDaysBetween(today, profile.dueDate) : 0;
+  const occasion = formatOccasion(t, profile, today);
   return (
     <GreetingBanner
       title={t('home.hello', { name: profile.name })}
-      lines={
-        remainingDays > 0
-          ? [stage, t('home.daysToGo', { count: remainingDays })]
-          : [stage]
-      }
+      lines={occasion ? [stage, occasion] : [stage]}
       avatar={<ProfileAvatar profile={profile} size={isCompact ? 44 : 58} />}
       isCompact={isCompact}
       hasMascot={hasMascot}

@@ -12,13 +12,17 @@ import { useEditor } from '../../hooks/useEditor';
 import { usePhotoImport } from '../../hooks/usePhotoImport';
 import { useStateSnapshot } from '../../hooks/useStateSnapshot';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectChildren } from '../../store/selectors/profileSelectors';
+import {
+  selectChildren,
+  selectIsBirthPossible,
+} from '../../store/selectors/profileSelectors';
 import { selectToday } from '../../store/slices/clockSlice';
 import { saveProfiles } from '../../store/thunks/profileThunks';
 import type { ScreenProps } from '../../types/navigation';
 import { AVATARS } from '../../types/records';
 import { buildOptionalSchema } from '../shared/fieldSchemas';
 import { AvatarField } from './AvatarField';
+import { BirthRow } from './BirthRow';
 import { ProfilePhotoField } from './ProfilePhotoField';
 import { RemoveProfileButton } from './RemoveProfileButton';
 import { SexField } from './SexField';
@@ -37,6 +41,7 @@ export function ChildEditorScreen({
   );
   const birthDateRange = getBirthDateRange(useAppSelector(selectToday));
   const fieldSchemas = useProfileFieldSchemas(child);
+  const isBirthPossible = useAppSelector(selectIsBirthPossible);
   const photoImport = usePhotoImport();
 
   const editor = useEditor({
@@ -69,6 +74,8 @@ export function ChildEditorScreen({
       editor={editor}
       isWaiting={photoImport.isImporting}
     >
+      {/* Adding the newborn here would leave the pregnancy running. */}
+      {!child && isBirthPossible && <BirthRow />}
       <ProfilePhotoField
         kind="child"
         avatar={avatarField.value}

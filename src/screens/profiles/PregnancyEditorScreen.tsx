@@ -6,9 +6,7 @@ import * as z from 'zod';
 import { zSex } from '../../api/generated/zod.gen';
 import { DateField } from '../../components/form/DateField';
 import { TextField } from '../../components/form/TextField';
-import { Illustration } from '../../components/Illustration';
 import { EditorScreen } from '../../components/layout/EditorScreen';
-import { ListGroup, ListRow } from '../../components/ListRow';
 import { getAvailableAvatars, getDueDateRange } from '../../domain/profiles';
 import { useEditor } from '../../hooks/useEditor';
 import { usePhotoImport } from '../../hooks/usePhotoImport';
@@ -20,20 +18,18 @@ import {
 } from '../../store/selectors/profileSelectors';
 import { selectToday } from '../../store/slices/clockSlice';
 import { saveProfiles } from '../../store/thunks/profileThunks';
-import type { ScreenProps } from '../../types/navigation';
 import {
   buildMeasurementSchema,
   buildOptionalSchema,
 } from '../shared/fieldSchemas';
+import { BirthRow } from './BirthRow';
 import { ProfilePhotoField } from './ProfilePhotoField';
 import { RemoveProfileButton } from './RemoveProfileButton';
 import { SexField } from './SexField';
 import { useProfileFieldSchemas } from './useProfileFieldSchemas';
 import { WardField } from './WardField';
 
-export function PregnancyEditorScreen({
-  navigation,
-}: ScreenProps<'PregnancyEditor'>): ReactElement {
+export function PregnancyEditorScreen(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const pregnancy = useStateSnapshot(selectPregnancy);
@@ -83,16 +79,7 @@ export function PregnancyEditorScreen({
         fileName={photoField.value}
         onChange={photoField.onChange}
       />
-      {pregnancy && (
-        <ListGroup>
-          <ListRow
-            leading={<Illustration name="babyBottle" size={32} />}
-            title={t('profiles.birth.action')}
-            subtitle={t('profiles.birth.actionHint')}
-            onPress={() => navigation.replace('BirthEditor')}
-          />
-        </ListGroup>
-      )}
+      {pregnancy && <BirthRow />}
       <TextField
         control={control}
         name="name"

@@ -9,6 +9,8 @@ import { useTranslation } from 'react-i18next';
 
 import { PickerField } from '../../components/form/PickerField';
 import { useWards } from '../../hooks/useWards';
+import { useAppSelector } from '../../store/hooks';
+import { selectHomeWard } from '../../store/slices/settingsSlice';
 import { WardSheet } from '../shared/WardSheet';
 
 interface WardFieldProps<Values extends FieldValues, Output> {
@@ -22,6 +24,7 @@ export function WardField<Values extends FieldValues, Output>({
 }: WardFieldProps<Values, Output>): ReactElement {
   const { t } = useTranslation();
   const { getWardName } = useWards();
+  const homeWardId = useAppSelector(selectHomeWard);
   const { field } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -30,7 +33,11 @@ export function WardField<Values extends FieldValues, Output>({
         icon="map-marker-outline"
         label={t('common.optionalLabel', { label: t('common.ward') })}
         valueText={field.value ? getWardName(field.value) : undefined}
-        placeholder={t('common.notSet')}
+        placeholder={
+          homeWardId
+            ? t('profiles.homeWard', { ward: getWardName(homeWardId) })
+            : t('common.notSet')
+        }
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

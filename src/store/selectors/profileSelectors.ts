@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { sortBy } from '../../domain/collections';
 import { buildFamily } from '../../domain/family';
+import { EARLIEST_BIRTH_WEEK, getGestation } from '../../domain/gestation';
 import type { ChildProfile, Pregnancy } from '../../types/records';
 import { selectToday } from '../slices/clockSlice';
 import { selectHomeWard } from '../slices/settingsSlice';
@@ -36,6 +37,15 @@ export function selectSelectedProfile(
 /** At most one pregnancy exists at a time. */
 export function selectPregnancy(state: RootState): Pregnancy | undefined {
   return selectProfiles(state).find(profile => profile.kind === 'pregnancy');
+}
+
+export function selectIsBirthPossible(state: RootState): boolean {
+  const pregnancy = selectPregnancy(state);
+  return (
+    pregnancy !== undefined &&
+    getGestation(pregnancy.dueDate, selectToday(state)).week >=
+      EARLIEST_BIRTH_WEEK
+  );
 }
 
 export function selectIsPastDueDate(state: RootState): boolean {

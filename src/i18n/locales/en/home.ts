@@ -7,6 +7,8 @@ export const home = {
   hello: 'Hello, {{name}}',
   daysToGo_one: '{{count}} day to go',
   daysToGo_other: '{{count}} days to go',
+  dueToday: 'Due today',
+  birthday: 'Happy birthday!',
   welcome: { title: 'Welcome to Enaga', message: 'Add a child or a pregnancy' },
   birthSuggestion: {
     title: 'Has your baby arrived?',

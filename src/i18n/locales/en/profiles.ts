@@ -20,6 +20,7 @@ export const profiles = {
   prePregWeight: 'Weight before pregnancy',
   motherHeight: 'Your height',
   motherHeightHint: 'With both, Enaga shows the guideline for weight gain.',
+  homeWard: 'Your ward ({{ward}})',
   picture: 'Picture',
   removePhoto: 'Remove photo',
   avatars: {
@@ -58,7 +59,7 @@ export const profiles = {
   },
   birth: {
     action: 'The baby is here',
-    actionHint: 'Turn this into your child’s profile',
+    actionHint: 'Turn the pregnancy into your child’s profile',
     title: 'Welcome, little one',
     message:
       'Congratulations! Your pregnancy weight records stay in the diary.',

@@ -6,6 +6,8 @@ export const home = {
   },
   hello: '{{name}}',
   daysToGo_other: '予定日まであと{{count}}日',
+  dueToday: '今日が予定日です',
+  birthday: 'お誕生日おめでとう',
   welcome: { title: 'エナガへようこそ', message: 'お子さんや妊娠を登録' },
   birthSuggestion: {
     title: '赤ちゃんは生まれましたか？',

@@ -21,6 +21,7 @@ export const profiles = {
   prePregWeight: '妊娠前の体重',
   motherHeight: 'ご自身の身長',
   motherHeightHint: '体重と身長を入力すると、体重増加の目安を表示します。',
+  homeWard: 'お住まいの区（{{ward}}）',
   picture: 'アイコン',
   removePhoto: '写真を外す',
   avatars: {
@@ -59,7 +60,7 @@ export const profiles = {
   },
   birth: {
     action: '赤ちゃんが生まれたら',
-    actionHint: 'お子さんのプロフィールに切り替えます',
+    actionHint: '妊娠の登録をお子さんのプロフィールに切り替えます',
     title: 'ようこそ、赤ちゃん',
     message:
       'ご出産おめでとうございます。妊娠中の体重の記録は、日記からいつでも見られます。',
