@@ -33,6 +33,8 @@ export interface Editor<
   Output,
 > extends EditorState {
   form: UseFormReturn<Values, unknown, Output>;
+  /** Saves like `saveForm`, then calls `leaveEditor` instead of going back. */
+  saveAndLeave: (leaveEditor: () => void) => Promise<void>;
   /** Asks `confirmation`, then runs `onDelete` and closes the editor. */
   confirmDeletion: (
     confirmation: Confirmation,
@@ -58,7 +60,7 @@ export function useEditor<Values extends FieldValues, Output>({
     resolver: zodResolver(schema),
     defaultValues,
   });
-  const { errors, isDirty } = form.formState;
+  const { errors, isDirty, submitCount } = form.formState;
   const [isBusy, setIsBusy] = useState(false);
   const [failedOperation, setFailedOperation] = useState<Operation | null>(
     null,
@@ -91,6 +93,7 @@ export function useEditor<Values extends FieldValues, Output>({
   async function writeAndClose(
     operation: Operation,
     writeChange: () => Promise<void>,
+    leaveEditor: () => void,
   ): Promise<void> {
     if (phase.current !== 'editing') {
       return;
@@ -103,7 +106,7 @@ export function useEditor<Values extends FieldValues, Output>({
       phase.current = 'closing';
       // Saving the first profile has already replaced the whole stack.
       if (navigation.isFocused()) {
-        navigation.goBack();
+        leaveEditor();
       }
     } catch (error) {
       logger.logError(`failed to ${operation} a record`, error);
@@ -113,12 +116,15 @@ export function useEditor<Values extends FieldValues, Output>({
     }
   }
 
-  const submitForm = form.handleSubmit(async values => {
-    const confirmation = getSaveConfirmation?.(values);
-    if (!confirmation || (await requestConfirmation(confirmation))) {
-      await writeAndClose('save', () => onSave(values));
-    }
-  });
+  function saveAndLeave(leaveEditor: () => void): Promise<void> {
+    const submitForm = form.handleSubmit(async values => {
+      const confirmation = getSaveConfirmation?.(values);
+      if (!confirmation || (await requestConfirmation(confirmation))) {
+        await writeAndClose('save', () => onSave(values), leaveEditor);
+      }
+    });
+    return submitForm();
+  }
 
   const failure =
     Object.keys(errors).length > 0 ? 'invalidForm' : failedOperation;
@@ -126,10 +132,12 @@ export function useEditor<Values extends FieldValues, Output>({
     form,
     isBusy,
     failureMessage: failure ? t(`common.failures.${failure}`) : undefined,
-    saveForm: submitForm,
+    submitCount,
+    saveForm: () => saveAndLeave(navigation.goBack),
+    saveAndLeave,
     async confirmDeletion(confirmation, onDelete) {
       if (await requestConfirmation({ isDestructive: true, ...confirmation })) {
-        await writeAndClose('delete', onDelete);
+        await writeAndClose('delete', onDelete, navigation.goBack);
       }
     },
   };

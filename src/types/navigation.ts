@@ -34,6 +34,8 @@ export type RootStackParamList = {
     entryId?: string;
     date?: CalendarDate;
     text?: string;
+    /** Puts height and weight above the text. */
+    isMeasurementFirst?: boolean;
   };
   DiarySearch: { childId: string; autoFocus: boolean };
   PhotoViewer: { fileNames: string[]; initialIndex: number; caption?: string };
@@ -56,7 +58,8 @@ export type RootStackParamList = {
     vaccineId?: string;
     doseIndex?: number;
   };
-  VisitEditor: { childId: string };
+  /** Records today's visit, or a past one that followed `afterDate`. */
+  VisitEditor: { childId: string; afterDate?: CalendarDate };
   CheckupEditor: { childId: string; checkupId: string };
   Settings: undefined;
   Export: undefined;

@@ -18,7 +18,7 @@ async function addChildWeight(
   weightText: string,
 ): Promise<void> {
   const { pickDate, pressControl, t } = context;
-  await pressControl('button', t('diary.addEntry'));
+  await pressControl('button', t('diary.addMeasurements'));
   await pickDate(`${t('diary.date')}:`, date);
   await fillField(context, t('diary.measures.weight'), weightText);
   await pressControl('button', t('common.save'));

@@ -134,6 +134,10 @@ export const VACCINE_SCENES: Scene[] = [
     openVisit,
     pressSave,
   ]),
+  buildScene('vaccines-visit-past', FAMILY, [
+    addToddler,
+    pressButton(t => t('vaccines.handbook.title')),
+  ]),
   buildScene('vaccines-history', FAMILY, [openRoutine, openHistory]),
   buildScene('vaccines-history-empty', FAMILY, [addToddler, openHistory]),
   buildScene('vaccines-checkup-editor', FAMILY, [

@@ -1,4 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { RADIUS, SPACING } from '../../theme/metrics';
@@ -12,6 +19,9 @@ export interface FieldProps {
   errorMessage?: string;
 }
 
+/** The views of the form's fields that show an error. */
+export const InvalidFieldsContext = createContext<Set<View> | null>(null);
+
 /** A form control with its label above and its error or hint below. */
 export function Field({
   label,
@@ -20,8 +30,22 @@ export function Field({
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
   const { colors } = useTheme();
+  const invalidFields = useContext(InvalidFieldsContext);
+  const viewRef = useRef<View>(null);
+
+  useEffect(() => {
+    const view = viewRef.current;
+    if (!view || !errorMessage) {
+      return undefined;
+    }
+    invalidFields?.add(view);
+    return () => {
+      invalidFields?.delete(view);
+    };
+  }, [errorMessage, invalidFields]);
+
   return (
-    <View style={styles.field}>
+    <View ref={viewRef} collapsable={false} style={styles.field}>
       <AppText variant="label">{label}</AppText>
       {children}
       {errorMessage ? (

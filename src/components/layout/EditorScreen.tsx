@@ -1,17 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { SPACING } from '../../theme/metrics';
 import { Banner } from '../Banner';
-import { Button } from '../Button';
-import { ScrollContent } from './ScrollContent';
+import { Button, type Action } from '../Button';
+import { FormContent } from '../form/FormContent';
 import { StackScreen } from './StackScreen';
 
 export interface EditorState {
   isBusy: boolean;
   /** Why the last save or delete did not go through. */
   failureMessage: string | undefined;
+  submitCount: number;
   saveForm: () => void;
 }
 
@@ -20,6 +19,8 @@ interface EditorScreenProps {
   editor: EditorState;
   children: ReactNode;
   saveLabel?: string;
+  /** A second way to save, above the Save button. */
+  secondaryAction?: Action;
   /** Holds Save back while the draft is incomplete, as during a photo import. */
   isWaiting?: boolean;
 }
@@ -29,6 +30,7 @@ export function EditorScreen({
   editor,
   children,
   saveLabel,
+  secondaryAction,
   isWaiting = false,
 }: EditorScreenProps): ReactElement {
   const { t } = useTranslation();
@@ -45,6 +47,9 @@ export function EditorScreen({
               message={editor.failureMessage}
             />
           ) : null}
+          {secondaryAction && (
+            <Button isCompact variant="secondary" {...secondaryAction} />
+          )}
           <Button
             label={saveLabel ?? t('common.save')}
             isBusy={editor.isBusy || isWaiting}
@@ -53,11 +58,7 @@ export function EditorScreen({
         </>
       }
     >
-      <ScrollContent contentStyle={styles.fields}>{children}</ScrollContent>
+      <FormContent submitCount={editor.submitCount}>{children}</FormContent>
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  fields: { gap: SPACING.lg },
-});

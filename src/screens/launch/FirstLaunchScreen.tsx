@@ -16,13 +16,23 @@ import { SPACING } from '../../theme/metrics';
 import type { ScreenProps } from '../../types/navigation';
 import { HomeWardRow } from '../shared/HomeWardRow';
 
+const MIN_SCENE_SIZE = 120;
+const MAX_SCENE_SIZE = 260;
+/** The height of the texts and buttons at the default text size. */
+const CONTROLS_HEIGHT = 520;
+
 export function FirstLaunchScreen({
   navigation,
 }: ScreenProps<'FirstLaunch'>): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
-  const sceneSize = Math.min(260, useWindowDimensions().height * 0.29);
+  const freeHeight =
+    useWindowDimensions().height - insets.top - insets.bottom - CONTROLS_HEIGHT;
+  const sceneSize = Math.min(
+    MAX_SCENE_SIZE,
+    Math.max(MIN_SCENE_SIZE, freeHeight),
+  );
 
   return (
     <Screen>

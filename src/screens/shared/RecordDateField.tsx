@@ -29,6 +29,9 @@ export function useRecordDateSchema(
     if (date === savedDate) {
       return undefined;
     }
+    if (!date) {
+      return t('common.dateErrors.missing');
+    }
     if (date < birthDate) {
       return t('common.dateErrors.beforeBirth', {
         date: formatDate(birthDate, 'full'),
@@ -43,6 +46,8 @@ interface RecordDateFieldProps<Values extends FieldValues, Output> {
   name: FieldPathByValue<Values, CalendarDate>;
   label: string;
   child: Child;
+  /** Where the picker opens while the field is empty. */
+  suggestedDate?: CalendarDate;
 }
 
 /** The date of a child's record, with the child's age on that day. */
@@ -51,6 +56,7 @@ export function RecordDateField<Values extends FieldValues, Output>({
   name,
   label,
   child,
+  suggestedDate,
 }: RecordDateFieldProps<Values, Output>): ReactElement {
   const { formatShortAge } = useFormatters();
   const today = useAppSelector(selectToday);
@@ -62,7 +68,8 @@ export function RecordDateField<Values extends FieldValues, Output>({
       label={label}
       minimumDate={child.birthDate}
       maximumDate={today}
-      suffix={formatShortAge(getAge(child.birthDate, date))}
+      suggestedDate={suggestedDate}
+      suffix={date ? formatShortAge(getAge(child.birthDate, date)) : undefined}
     />
   );
 }

@@ -21,6 +21,7 @@ import { SPACING } from '../../theme/metrics';
 import type { TabScreenProps, VaccineSection } from '../../types/navigation';
 import { ProfileChips } from '../shared/ProfileChips';
 import { CheckupList } from './CheckupList';
+import { HandbookSuggestion } from './HandbookSuggestion';
 import { OtherVaccinations } from './OtherVaccinations';
 import { ProgressCard } from './ProgressCard';
 import { VaccineList } from './VaccineList';
@@ -84,9 +85,14 @@ export function VaccinesScreen({
           <ProfileChips profiles={children} selectedId={schedule.child.id} />
         </View>
       )}
-      <ScrollContent ref={scrollRef} feedStatus={feedStatus}>
+      <ScrollContent
+        key={schedule?.child.id}
+        ref={scrollRef}
+        feedStatus={feedStatus}
+      >
         {isReady && <OfflineBanner status={feedStatus} />}
         {!schedule && <AddChildRow />}
+        {schedule && <HandbookSuggestion schedule={schedule} />}
         {schedule && schedule.vaccines.length > 0 && (
           <ProgressCard schedule={schedule} />
         )}

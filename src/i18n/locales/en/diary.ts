@@ -3,6 +3,7 @@ export const diary = {
   types: { note: 'Note', milestone: 'Milestone', illness: 'Illness' },
   measures: { height: 'Height', weight: 'Weight' },
   addEntry: 'Add entry',
+  addMeasurements: 'Add height and weight',
   date: 'Date',
   noProfile: {
     title: 'Start a growth diary',

@@ -114,11 +114,17 @@ export const vaccines = {
       message: '{{title}} on {{date}} will be removed from the history.',
     },
   },
+  handbook: {
+    title: 'Copy from the handbook',
+    message:
+      'Doses your child has had show as due or overdue until you add their dates.',
+  },
   visit: {
     title: 'Record a visit',
     hint: 'Tap the number of each dose given that day.',
     save_one: 'Save {{count}} dose',
     save_other: 'Save {{count}} doses',
+    saveAndAddNext: 'Save and add next visit',
     saved_one: '{{count}} dose recorded',
     saved_other: '{{count}} doses recorded',
     noDose: 'Choose at least one dose.',
@@ -158,7 +164,6 @@ export const vaccines = {
       title: 'Checkup recorded',
       message:
         'Was {{name}} measured? Add the figures to the diary to see them on the growth graph.',
-      confirm: 'Add height and weight',
       cancel: 'Not now',
     },
   },

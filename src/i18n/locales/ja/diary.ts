@@ -3,6 +3,7 @@ export const diary = {
   types: { note: 'メモ', milestone: 'できた', illness: '体調' },
   measures: { height: '身長', weight: '体重' },
   addEntry: '日記を書く',
+  addMeasurements: '身長・体重を記録',
   date: '日付',
   noProfile: {
     title: '成長日記をはじめましょう',
@@ -12,8 +13,8 @@ export const diary = {
   timeline: {
     openSearch: '日記を検索',
     openFilter: '種類で絞り込む',
-    searchTitle: '{{name}}の日記を探す',
-    keyword: 'キーワードで探す',
+    searchTitle: '{{name}}の日記を検索',
+    keyword: 'キーワードでさがす',
     allTypes: 'すべて',
     count_other: '{{count}}件',
     empty: {

@@ -98,10 +98,15 @@ export const vaccines = {
       message: '{{date}}の「{{title}}」を履歴から削除します。',
     },
   },
+  handbook: {
+    title: '母子手帳から書き写す',
+    message: '接種済みでも、日付を記録するまでは未接種として表示されます。',
+  },
   visit: {
     title: 'まとめて記録',
     hint: 'その日に受けた回の数字をタップします。',
     save_other: '{{count}}件を保存',
+    saveAndAddNext: '保存して次の接種日へ',
     saved_other: '{{count}}件の接種を記録しました',
     noDose: '受けた接種を1つ以上選んでください。',
     editorTitle: '{{name}}の接種を記録',
@@ -139,7 +144,6 @@ export const vaccines = {
       title: '健診を記録しました',
       message:
         '{{name}}の身長・体重も日記に残しませんか？成長グラフに表示されます。',
-      confirm: '身長・体重を記録',
       cancel: 'あとで',
     },
   },

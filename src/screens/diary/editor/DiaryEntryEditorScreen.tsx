@@ -33,7 +33,7 @@ export function DiaryEntryEditorScreen({
   navigation,
   route: { params },
 }: ScreenProps<'DiaryEntryEditor'>): ReactElement {
-  const { childId, entryId } = params;
+  const { childId, entryId, isMeasurementFirst } = params;
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
@@ -84,6 +84,10 @@ export function DiaryEntryEditorScreen({
     );
   }
 
+  const measurementFields = (
+    <MeasurementFields control={control} childId={childId} entryId={entryId} />
+  );
+
   return (
     <EditorScreen
       title={
@@ -120,6 +124,7 @@ export function DiaryEntryEditorScreen({
         label={t('diary.date')}
         child={child}
       />
+      {isMeasurementFirst && measurementFields}
       {typeField.value === 'milestone' && (
         <MilestoneSuggestions
           ageMonths={getAgeInMonths(child.birthDate, date)}
@@ -141,11 +146,7 @@ export function DiaryEntryEditorScreen({
         suffix={`${countCharacters(text)} / ${MAX_ENTRY_TEXT_LENGTH}`}
       />
       <EntryPhotosField control={control} photoImport={photoImport} />
-      <MeasurementFields
-        control={control}
-        childId={childId}
-        entryId={entryId}
-      />
+      {!isMeasurementFirst && measurementFields}
       {entry && (
         <Button
           variant="destructive"

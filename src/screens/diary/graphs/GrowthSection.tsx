@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Action } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { getAge } from '../../../domain/age';
@@ -14,7 +15,6 @@ import type { Measure } from '../../../types/feed';
 import type { Child } from '../../../types/records';
 import { AddButton } from '../AddButton';
 import { formatChange, formatValue, UNITS } from '../measurementText';
-import { useAddEntryAction } from '../useAddEntryAction';
 import { GrowthGraphCard } from './GrowthGraphCard';
 import { MeasurementList } from './MeasurementList';
 import { StatTile, StatTileRow } from './StatTile';
@@ -62,7 +62,6 @@ export function GrowthSection({ child }: { child: Child }): ReactElement {
   const { formatShortAge } = useFormatters();
   const navigation = useAppNavigation();
   const feedStatus = useFeedStatus(['growth-percentiles']);
-  const addEntryAction = useAddEntryAction(child.id);
   const measurementsByMeasure = useAppSelector(state =>
     selectChildMeasurements(state, child.id),
   );
@@ -71,6 +70,19 @@ export function GrowthSection({ child }: { child: Child }): ReactElement {
     measure => measurementsByMeasure[measure].length > 0,
   );
 
+  function openEntry(entryId?: string): void {
+    navigation.navigate('DiaryEntryEditor', {
+      childId: child.id,
+      entryId,
+      isMeasurementFirst: true,
+    });
+  }
+
+  const addEntryAction: Action = {
+    label: t('diary.addMeasurements'),
+    icon: 'plus',
+    onPress: () => openEntry(),
+  };
   const emptyState = (
     <EmptyState
       illustration="straightRuler"
@@ -85,10 +97,6 @@ export function GrowthSection({ child }: { child: Child }): ReactElement {
 
   const measure = selectedMeasure ?? firstRecordedMeasure;
   const measurements = measurementsByMeasure[measure];
-
-  function openEntry(entryId: string): void {
-    navigation.navigate('DiaryEntryEditor', { childId: child.id, entryId });
-  }
 
   return (
     <>

@@ -1,19 +1,26 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Action } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppSelector } from '../../../store/hooks';
 import { selectChildEntries } from '../../../store/selectors/diarySelectors';
 import type { Child } from '../../../types/records';
 import { AddButton, AddButtonSpacer } from '../AddButton';
-import { useAddEntryAction } from '../useAddEntryAction';
 import { TimelineList } from './TimelineList';
 
 export function TimelineSection({ child }: { child: Child }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const entries = useAppSelector(state => selectChildEntries(state, child.id));
-  const addEntryAction = useAddEntryAction(child.id);
+  const addEntryAction: Action = {
+    label: t('diary.addEntry'),
+    icon: 'plus',
+    onPress: () =>
+      navigation.navigate('DiaryEntryEditor', { childId: child.id }),
+  };
   const [newestEntry] = entries;
 
   if (!newestEntry) {

@@ -5,6 +5,7 @@ import * as z from 'zod';
 import { useConfirmation } from '../../../components/feedback/ConfirmationProvider';
 import { EditorScreen } from '../../../components/layout/EditorScreen';
 import { TextSection } from '../../../components/TextSection';
+import { getCheckupStatus } from '../../../domain/dueNotices';
 import { useEditor } from '../../../hooks/useEditor';
 import { useStateSnapshot } from '../../../hooks/useStateSnapshot';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
@@ -39,6 +40,8 @@ export function CheckupEditorScreen({
   );
   const scheduled = checkups.find(({ checkup }) => checkup.id === checkupId);
   const checkupName = scheduled?.checkup.name ?? record?.checkupName ?? '';
+  const isLongPast =
+    scheduled && getCheckupStatus(scheduled, today) === 'unrecorded';
 
   async function offerMeasurements(date: CalendarDate): Promise<void> {
     const isAccepted = await requestConfirmation({
@@ -46,7 +49,7 @@ export function CheckupEditorScreen({
       message: t('vaccines.checkups.measurements.message', {
         name: child.name,
       }),
-      confirmLabel: t('vaccines.checkups.measurements.confirm'),
+      confirmLabel: t('diary.addMeasurements'),
       cancelLabel: t('vaccines.checkups.measurements.cancel'),
     });
     if (isAccepted) {
@@ -54,13 +57,14 @@ export function CheckupEditorScreen({
         childId,
         date,
         text: checkupName,
+        isMeasurementFirst: true,
       });
     }
   }
 
   const editor = useEditor({
     schema: z.object({ date: useRecordDateSchema(child, record?.date) }),
-    defaultValues: { date: record?.date ?? today },
+    defaultValues: { date: record?.date ?? (isLongPast ? '' : today) },
     async onSave({ date }) {
       await dispatch(saveCheckup({ childId, checkupId, checkupName, date }));
       if (!record) {
@@ -83,6 +87,7 @@ export function CheckupEditorScreen({
         name="date"
         label={t('vaccines.editor.date')}
         child={child}
+        suggestedDate={scheduled?.targetDate}
       />
       <TextSection
         title={t('vaccines.checkups.about')}

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
 import { AppText } from '../../../components/AppText';
+import type { Action } from '../../../components/Button';
 import { useToast } from '../../../components/feedback/ToastProvider';
 import { Field } from '../../../components/form/Field';
 import { EditorScreen } from '../../../components/layout/EditorScreen';
@@ -13,6 +14,7 @@ import {
   includesDose,
   type DoseReference,
 } from '../../../domain/vaccines/doseReference';
+import { suggestVisitDate } from '../../../domain/vaccines/pastVisits';
 import type { ScheduledDose } from '../../../domain/vaccines/schedule';
 import { useEditor } from '../../../hooks/useEditor';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
@@ -29,13 +31,14 @@ import { VisitDoseRow } from './VisitDoseRow';
 
 /** Records all doses of one day in one write. */
 export function VisitEditorScreen({
+  navigation,
   route,
 }: ScreenProps<'VisitEditor'>): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const today = useAppSelector(selectToday);
-  const { childId } = route.params;
+  const { childId, afterDate } = route.params;
   const { child, vaccines: schedule } = useScheduleSnapshot(childId);
   const getEarlyDoseConfirmation = useEarlyDoseConfirmation(child);
   const scheduledDoses = schedule.flatMap(({ doses }) => doses);
@@ -47,7 +50,7 @@ export function VisitEditorScreen({
         .array(z.custom<DoseReference>())
         .min(1, t('vaccines.visit.noDose')),
     }),
-    defaultValues: { date: today, doses: [] },
+    defaultValues: { date: afterDate ? '' : today, doses: [] },
     getSaveConfirmation: ({ date, doses }) =>
       getEarlyDoseConfirmation(
         scheduledDoses.filter(dose => includesDose(doses, dose)),
@@ -68,6 +71,15 @@ export function VisitEditorScreen({
   const count = field.value.length;
   // The list is longer than the screen, so its error shows beside Save.
   const failureMessage = fieldState.error?.message ?? editor.failureMessage;
+  const visitDate = useWatch({ control, name: 'date' });
+  const nextVisitAction: Action = {
+    label: t('vaccines.visit.saveAndAddNext'),
+    icon: 'plus',
+    onPress: () =>
+      editor.saveAndLeave(() =>
+        navigation.replace('VisitEditor', { childId, afterDate: visitDate }),
+      ),
+  };
 
   function toggleDose(dose: ScheduledDose): void {
     const vaccines = schedule.map(({ vaccine }) => vaccine);
@@ -79,12 +91,16 @@ export function VisitEditorScreen({
       title={t('vaccines.visit.editorTitle', { name: child.name })}
       editor={{ ...editor, failureMessage }}
       saveLabel={count > 0 ? t('vaccines.visit.save', { count }) : undefined}
+      secondaryAction={visitDate === today ? undefined : nextVisitAction}
     >
       <RecordDateField
         control={control}
         name="date"
         label={t('vaccines.editor.date')}
         child={child}
+        suggestedDate={
+          afterDate && suggestVisitDate(schedule, afterDate, today)
+        }
       />
       <Field label={t('vaccines.visit.doses')}>
         <AppText variant="caption" color="textSecondary">
