@@ -6,8 +6,30 @@ import { quoteValue } from './candidate.js';
 
 const UTF16_BYTE_ORDER_MARKS = ['fffe', 'feff'];
 
+function countQuestionMarks(text: string): number {
+  return text.split('?').length - 1;
+}
+
 function countLines(text: string): number {
   return text.split('\n').length;
+}
+
+/** The decoder writes "?" for a character that Unicode lacks. */
+function assertNoLostCharacter(content: Buffer, text: string): void {
+  const byteLines = content.toString('latin1').split('\n');
+  const index = text
+    .split('\n')
+    .findIndex(
+      (line, lineIndex) =>
+        countQuestionMarks(line) >
+        countQuestionMarks(byteLines[lineIndex] ?? ''),
+    );
+  // UTF-16 loses nothing, and its lines do not end at every 0x0A byte.
+  if (index >= 0 && !content.includes(0)) {
+    throw new UsageError(
+      `line ${index + 1} has a character that Unicode lacks, such as a user-defined one (外字); replace it`,
+    );
+  }
 }
 
 /** Throws a UsageError for a control character, which can garble the result. */
@@ -24,6 +46,7 @@ export function decodeText(content: Buffer): string {
       `line ${lineNumber} has ${quoteValue(match[0])}; expected text without control or garbled characters, or an .xlsx file`,
     );
   }
+  assertNoLostCharacter(content, text);
   return text;
 }
 

@@ -133,6 +133,27 @@ test('keeps a quote inside an unquoted cell', async () => {
   expect(await listStoredItems('notices')).toMatchObject([{ body: 'a "b" c' }]);
 });
 
+test('refuses a CP932 file with a user-defined character', async () => {
+  const lines = Encoding.convert('タイトル,本文\n健診,なぜ?\n相談,', {
+    from: 'UNICODE',
+    to: 'SJIS',
+    type: 'array',
+  });
+  const filePath = await writeTemporaryFile(
+    'notices.csv',
+    Buffer.from([...lines, 0xf0, 0x40]),
+  );
+  await expect(publishPath('notices', filePath)).rejects.toThrow(
+    'line 3 has a character that Unicode lacks',
+  );
+});
+
+test('refuses a notice whose only date is under an unknown header', async () => {
+  await expect(
+    publishRow('notices', { title: '健診', 解禁日: '2027/4/2' }),
+  ).rejects.toThrow('--column "解禁日=publishedAt"');
+});
+
 test.each(['公開開始日', '公開予定日', '掲載日時', '配信日時'])(
   'reads %s as publishedAt',
   async header => {

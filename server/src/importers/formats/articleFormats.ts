@@ -1,5 +1,6 @@
+import { parseDateTimeText } from '../../domain/dateText.js';
 import type { ContentItem } from '../../schemas/publication.js';
-import type { Candidate } from '../candidate.js';
+import { quoteValue, type Candidate } from '../candidate.js';
 import type { Column, Columns } from '../table/columns.js';
 import type { TableFormat } from '../table/tableFormat.js';
 import type { TableRow } from '../table/tableRow.js';
@@ -42,6 +43,19 @@ function buildDateAliases(prefixes: string[]): string[] {
   return prefixes.flatMap(prefix => [`${prefix}日`, `${prefix}日時`]);
 }
 
+/** A start date under an unknown header would be ignored, and the notice served at once. */
+function checkPublicationDateColumn(row: TableRow): void {
+  const header = row.findUnknownHeader(
+    text => parseDateTimeText(text, row.context.utcOffsetMinutes) !== undefined,
+  );
+  if (header !== undefined && !row.hasColumn('publishedAt')) {
+    row.addError(
+      'publishedAt',
+      `expected a publishedAt column, since column ${quoteValue(header)} holds a date; pass --column "${header}=publishedAt", or --column "${header}=" to publish at once`,
+    );
+  }
+}
+
 function importArticle(row: TableRow, columns: Columns): Candidate {
   const fields = row.readFields(columns);
   // Only the title is required, so a heading or a footnote would be valid.
@@ -50,6 +64,9 @@ function importArticle(row: TableRow, columns: Columns): Candidate {
       'title',
       'expected a value in another column too; delete the row if it is a heading or a footnote',
     );
+  }
+  if ('publishedAt' in columns) {
+    checkPublicationDateColumn(row);
   }
   // A blank `wards` cell means citywide, so --ward applies only with no column.
   const { defaultWardId } = row.context;

@@ -17,6 +17,8 @@ export interface TableHeader {
   /** The header cells as typed. */
   names: string[];
   indexesByField: Map<string, number>;
+  /** The columns that neither name a field nor are ignored by --column. */
+  unknownIndexes: number[];
 }
 
 /** Also removes the prefix of the national 赤ちゃんの駅 list's headers. */
@@ -102,7 +104,10 @@ export class HeaderMatcher {
         `missing columns: ${missingColumns.join(', ')}. The header in row ${rowIndex + 1} has ${listHeaderNames(names)}; name a column with --column "<header>=<field>"`,
       );
     }
-    return { rowIndex, names, indexesByField };
+    const unknownIndexes = this.getFields(names).flatMap((field, index) =>
+      field === undefined ? index : [],
+    );
+    return { rowIndex, names, indexesByField, unknownIndexes };
   }
 
   findField(name: string): string | undefined {

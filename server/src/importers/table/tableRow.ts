@@ -57,6 +57,14 @@ export class TableRow {
     return this.header.indexesByField.has(field);
   }
 
+  /** Returns the header of the first unknown column whose cell satisfies `predicate`. */
+  findUnknownHeader(predicate: (text: string) => boolean): string | undefined {
+    const { names, unknownIndexes } = this.header;
+    return names[
+      unknownIndexes.find(index => predicate(this.cells[index] ?? '')) ?? -1
+    ];
+  }
+
   /** Returns '' for a blank cell and for a column that the table lacks. */
   getText(field: string): string {
     const text = this.cells[this.getColumnIndex(field)] ?? '';
