@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import {
@@ -62,10 +62,16 @@ export function Chip({
   );
 }
 
+interface ChipRowProps {
+  children: ReactNode;
+  ref?: Ref<ScrollView>;
+}
+
 /** A horizontally scrolling row that spans the full screen width. */
-export function ChipRow({ children }: { children: ReactNode }): ReactElement {
+export function ChipRow({ children, ref }: ChipRowProps): ReactElement {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}

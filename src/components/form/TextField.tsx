@@ -5,13 +5,22 @@ import {
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import {
+  StyleSheet,
+  TextInput,
+  useWindowDimensions,
+  View,
+  type TextInputProps,
+} from 'react-native';
 
 import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 import { INPUT_TYPOGRAPHY, MAX_FONT_SCALE } from '../../theme/typography';
 import { AppText } from '../AppText';
 import { Field, useFieldBoxStyle } from './Field';
+
+/** At the default text size. */
+const MIN_MULTILINE_HEIGHT = 80;
 
 // No `maxLength` and no rewriting of the text: both break Japanese composition.
 interface TextFieldProps<Values extends FieldValues, Output> extends Pick<
@@ -38,6 +47,7 @@ export function TextField<Values extends FieldValues, Output>({
   const { field, fieldState } = useController({ control, name });
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = useFieldBoxStyle(fieldState.invalid, isFocused);
+  const minHeight = MIN_MULTILINE_HEIGHT * useWindowDimensions().fontScale;
 
   return (
     <Field label={label} hint={hint} errorMessage={fieldState.error?.message}>
@@ -56,7 +66,7 @@ export function TextField<Values extends FieldValues, Output>({
           style={[
             styles.input,
             inputProps.multiline
-              ? styles.multilineInput
+              ? [styles.multilineInput, { minHeight }]
               : styles.singleLineInput,
             { color: colors.text },
           ]}
@@ -81,5 +91,5 @@ const styles = StyleSheet.create({
     gap: 0,
     paddingVertical: SPACING.md,
   },
-  multilineInput: { minHeight: 80, textAlignVertical: 'top' },
+  multilineInput: { textAlignVertical: 'top' },
 });

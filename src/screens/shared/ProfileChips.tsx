@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ScrollView } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { ChipRow } from '../../components/Chip';
@@ -32,9 +32,20 @@ export function ProfileChips({
     styles.chip,
     { backgroundColor: colors.surface, borderColor: colors.border },
   ];
+  const rowRef = useRef<ScrollView>(null);
+  const [offsetById, setOffsetById] = useState<Record<string, number>>({});
+  const selectedOffset = offsetById[selectedId] ?? 0;
+
+  // Another screen can select a profile whose chip is off screen.
+  useEffect(() => {
+    rowRef.current?.scrollTo({
+      x: Math.max(0, selectedOffset - MIN_TOUCH_SIZE),
+      animated: false,
+    });
+  }, [selectedOffset]);
 
   return (
-    <ChipRow>
+    <ChipRow ref={rowRef}>
       {profiles.map(profile => {
         const isSelected = profile.id === selectedId;
         return (
@@ -43,6 +54,9 @@ export function ProfileChips({
             role="radio"
             aria-checked={isSelected}
             onPress={() => dispatch(profileSelected(profile.id))}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setOffsetById(offsets => ({ ...offsets, [profile.id]: layout.x }))
+            }
             style={[
               chipStyle,
               styles.profileChip,
