@@ -1,8 +1,12 @@
 import fc from 'fast-check';
 
-import { searchSystems } from '../../src/domain/feedSearch';
+import {
+  searchFacilities,
+  searchPlaces,
+  searchSystems,
+} from '../../src/domain/feedSearch';
 import { splitByMatches } from '../../src/domain/search';
-import { buildSystem } from '../support/factories';
+import { buildFacility, buildSystem } from '../support/factories';
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 300 };
 const characterLists = fc.array(
@@ -87,5 +91,43 @@ describe('splitByMatches', () => {
       }),
       PROPERTY_OPTIONS,
     );
+  });
+});
+
+describe('facilities', () => {
+  const FACILITIES = [
+    buildFacility({
+      name: 'Library',
+      category: 'public',
+      amenities: ['nursing'],
+    }),
+    buildFacility({
+      name: 'Station',
+      category: 'public',
+      amenities: ['diaper'],
+    }),
+    buildFacility({ name: 'Sakura', category: 'kindergarten', amenities: [] }),
+  ];
+
+  test.each([
+    ['授乳室', 'Library'],
+    ['nursing room', 'Library'],
+    ['オムツ', 'Station'],
+    ['nappy', 'Station'],
+    ['幼稚園', 'Sakura'],
+  ])('%j finds %s by its category or amenity', (keyword, expectedName) => {
+    expect(searchFacilities(FACILITIES, keyword)).toMatchObject([
+      { name: expectedName },
+    ]);
+  });
+
+  test('the map’s search also matches an amenity', () => {
+    const places = FACILITIES.map(item => ({
+      dataset: 'facilities' as const,
+      item,
+    }));
+    expect(searchPlaces(places, '授乳')).toMatchObject([
+      { item: { name: 'Library' } },
+    ]);
   });
 });
