@@ -54,7 +54,7 @@ export const events = {
   },
   home: {
     title: 'Events this week',
-    empty: 'Nothing more this week',
+    empty: 'No matching events this week',
     seeLater: 'See what’s on later',
   },
 };

@@ -14,7 +14,7 @@ export const salons = {
   },
   noSessions: 'No sessions announced',
   empty: 'No salons listed yet',
-  kind: 'Parent and child salon',
+  kind: 'Drop-in for parents and children',
   cancellation: '{{session}} is cancelled.',
   notes: 'Notes',
   schedule: 'Next {{dayCount}} days',

@@ -51,7 +51,7 @@ export const events = {
   },
   home: {
     title: '今週のイベント',
-    empty: '今週はもうありません',
+    empty: '今週は条件に合うものがありません',
     seeLater: 'この先のイベントを見る',
   },
 };
