@@ -106,6 +106,8 @@ export function startRuntime(dependencies: AppDependencies): Runtime {
     async stopRuntime() {
       isStopped = true;
       subscriptions.splice(0).forEach(unsubscribe => unsubscribe());
+      // A late read would take the next store's new photos for orphans.
+      await startup;
       await queue.waitUntilIdle();
       persistor.pause();
       await persistor.flush();
