@@ -22,7 +22,10 @@ export function Touchable({
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,
-        pressableProps.disabled && styles.disabled,
+        // A busy control's label reports progress, so it keeps its contrast.
+        pressableProps.disabled &&
+          !pressableProps['aria-busy'] &&
+          styles.disabled,
       ]}
       {...pressableProps}
     />
