@@ -4,6 +4,7 @@ import { HOUR_MS } from '../../src/domain/calendarDate';
 import { getVisibleTexts, openCitySection } from '../support/cityActions';
 import { buildSalon, buildSession, NOW } from '../support/factories';
 import {
+  closeApp,
   createPhone,
   launchApp,
   relaunchApp,
@@ -119,6 +120,15 @@ test('a filtered ward that left the feed can still be deselected', async () => {
   await openCitySection('Salons');
   await selectFilter('Ward: Kita', 'Kita');
   expect(screen.getByText('2 salons')).toBeOnTheScreen();
+});
+
+test('a ward keeps its name when the knownWards key is lost', async () => {
+  const phone = await openSalons([donguri]);
+  await closeApp();
+  await phone.databases.cache.removeMany(['knownWards']);
+  await launchApp(phone);
+  await openCitySection('Salons');
+  expect(screen.getByText('Chuo')).toBeOnTheScreen();
 });
 
 describe('detail', () => {

@@ -23,8 +23,11 @@ export function useWards(): Wards {
   const knownWards = useAppSelector(selectKnownWards);
 
   return useMemo(() => {
+    // `knownWards` has its own storage key, so it can be lost while `wards` is cached.
+    const allWards = [...wards, ...knownWards];
+
     function getWardName(wardId: string): string {
-      const ward = knownWards.find(({ id }) => id === wardId);
+      const ward = allWards.find(({ id }) => id === wardId);
       return ward ? localizeItem(ward, language).name : wardId;
     }
     return {
