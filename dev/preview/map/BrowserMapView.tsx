@@ -127,6 +127,7 @@ export function BrowserMapView({
           position: 'absolute',
           inset: 0,
           overflow: 'clip',
+          isolation: 'isolate',
           background: MAP_PALETTES[colorScheme].land,
           pointerEvents: isInteractive ? 'auto' : 'none',
           touchAction: 'none',

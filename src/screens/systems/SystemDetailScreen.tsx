@@ -88,7 +88,8 @@ function SystemDetail({ system, feedStatus }: SystemDetailProps): ReactElement {
         {phone ? (
           <ListRow
             icon="phone-outline"
-            title={t('systems.call', { phone })}
+            title={phone}
+            subtitle={t('systems.tapToCall')}
             onPress={() => callPhone(phone)}
           />
         ) : null}

@@ -24,6 +24,7 @@ export const systems = {
   howToApply: 'How to apply',
   contact: 'Contact office',
   call: 'Call {{phone}}',
+  tapToCall: 'Tap to call',
   openPage: 'Open official page',
   updated: 'Updated {{date}}',
 };

@@ -6,8 +6,7 @@ export const city = {
     saved: 'お気に入り',
   },
   myChildren: 'うちの子向け',
-  notPublished:
-    '市が公開すると、ここに表示されます。画面を下に引くと更新できます。',
+  notPublished: '公開されるとここに並びます。下に引くと更新できます。',
   monthCalendar: { previous: '前の月', next: '次の月' },
   deviceCalendar: {
     added: 'カレンダーに追加済み',

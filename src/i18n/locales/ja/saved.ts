@@ -4,8 +4,7 @@ export const saved = {
   notDownloaded: '情報を未取得',
   empty: {
     title: 'お気に入りはまだありません',
-    message:
-      '気になる制度やイベント、サロン、施設のハートをタップすると、ここに並びます。',
+    message: 'ハートを付けた制度やイベントなどが、ここに並びます。',
     action: 'イベントを見る',
   },
 };

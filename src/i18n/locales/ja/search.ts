@@ -12,8 +12,7 @@ export const search = {
   },
   start: {
     title: 'なにをお探しですか？',
-    message:
-      '支援制度、イベント、サロン、施設、予防接種をまとめて検索できます。',
+    message: '制度やイベント、サロンなどをまとめて検索できます。',
   },
   suggestions: {
     allowance: '手当',

@@ -13,9 +13,9 @@ export const systems = {
   sortBy: '並べ替え',
   sortOrders: {
     bestMatch: 'おすすめ順',
-    purpose: '目的順',
+    purpose: '目的ごと',
     age: '年齢順',
-    ward: '区の順',
+    ward: '区ごと',
   },
   empty: '支援制度はまだありません',
   about: '内容',
@@ -23,6 +23,7 @@ export const systems = {
   howToApply: '申請・利用方法',
   contact: 'お問い合わせ',
   call: '{{phone}} に電話',
+  tapToCall: '電話をかける',
   openPage: '公式ページを開く',
   updated: '{{date}}更新',
 };
