@@ -4,8 +4,10 @@ import { buildSampleProfiles } from '../../sampleContent/families/sampleProfiles
 import type { Scene, SceneContext } from '../scene';
 import { fillField, openDiary, openNewChildDiary } from './diarySceneSteps';
 import { buildListStateScenes } from './listStateScenes';
+import { buildScene, pressButton, scrollBy } from './sceneSteps';
 
-const pregnancyQuery = { scenario: 'pregnancy' } as const;
+const FAMILY = { scenario: 'family' } as const;
+const PREGNANCY = { scenario: 'pregnancy' } as const;
 
 async function openGrowth(context: SceneContext): Promise<void> {
   await openDiary(context);
@@ -26,17 +28,10 @@ async function addChildWeight(
 
 export const DIARY_GRAPH_SCENES: Scene[] = [
   ...buildListStateScenes('diary-growth', 'growth-percentiles', openGrowth),
-  {
-    name: 'diary-growth-scrolled',
-    query: { scenario: 'family' },
-    async prepareScreen(context) {
-      await openGrowth(context);
-      await context.scrollContent(2000);
-    },
-  },
+  buildScene('diary-growth-scrolled', FAMILY, [openGrowth, scrollBy(2000)]),
   {
     name: 'diary-growth-preschooler',
-    query: { scenario: 'family' },
+    query: FAMILY,
     async prepareScreen(context) {
       const { language, pressControl, t, today } = context;
       const { preschooler } = buildSampleProfiles(today, language);
@@ -64,23 +59,12 @@ export const DIARY_GRAPH_SCENES: Scene[] = [
       await context.scrollContent(200);
     },
   },
-  { name: 'diary-pregnancy', query: pregnancyQuery, prepareScreen: openDiary },
-  {
-    name: 'diary-pregnancy-scrolled',
-    query: pregnancyQuery,
-    async prepareScreen(context) {
-      await openDiary(context);
-      await context.scrollContent(460);
-    },
-  },
-  {
-    name: 'diary-pregnancy-editor',
-    query: pregnancyQuery,
-    async prepareScreen(context) {
-      await openDiary(context);
-      await context.pressControl('button', '57.9 kg');
-    },
-  },
+  buildScene('diary-pregnancy', PREGNANCY, [openDiary]),
+  buildScene('diary-pregnancy-scrolled', PREGNANCY, [openDiary, scrollBy(460)]),
+  buildScene('diary-pregnancy-editor', PREGNANCY, [
+    openDiary,
+    pressButton(() => '57.9 kg'),
+  ]),
   {
     name: 'diary-pregnancy-empty',
     async prepareScreen(context) {
@@ -93,7 +77,7 @@ export const DIARY_GRAPH_SCENES: Scene[] = [
   },
   {
     name: 'diary-pregnancy-converted',
-    query: pregnancyQuery,
+    query: PREGNANCY,
     async prepareScreen(context) {
       const { language, pickDate, pressControl, t, today } = context;
       const { pregnancy } = buildSampleProfiles(today, language);

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Badge } from '../../components/Badge';
 import { Illustration } from '../../components/Illustration';
@@ -17,6 +18,9 @@ import { profileSelected } from '../../store/slices/usageSlice';
 import { CheckupStatusBadge } from '../vaccines/CheckupStatusBadge';
 import { DoseStatusBadge } from '../vaccines/DoseStatusBadge';
 import { useDoseTexts } from '../vaccines/useDoseTexts';
+
+/** Below this width, in units of scaled text, the title needs the illustration's space. */
+const MIN_WIDTH_FOR_ILLUSTRATION = 360;
 
 /** Counts down to a date that is ahead; from that date on, shows the status. */
 function NoticeBadge({ notice }: { notice: DueNotice }): ReactElement {
@@ -45,6 +49,7 @@ export function DueNoticeRow({ notice }: { notice: DueNotice }): ReactElement {
   const { formatDoseTitle } = useDoseTexts();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
+  const { width, fontScale } = useWindowDimensions();
   const isVaccine = notice.kind === 'vaccine';
 
   function openNotice(): void {
@@ -62,7 +67,12 @@ export function DueNoticeRow({ notice }: { notice: DueNotice }): ReactElement {
   return (
     <ListRow
       leading={
-        <Illustration name={isVaccine ? 'syringe' : 'stethoscope'} size={28} />
+        width / fontScale >= MIN_WIDTH_FOR_ILLUSTRATION && (
+          <Illustration
+            name={isVaccine ? 'syringe' : 'stethoscope'}
+            size={28}
+          />
+        )
       }
       title={
         isVaccine

@@ -64,7 +64,12 @@ export function ProfileChips({
             ]}
           >
             <ProfileAvatar profile={profile} size={32} />
-            <AppText variant="label" color={isSelected ? 'primary' : 'text'}>
+            <AppText
+              variant="label"
+              numberOfLines={1}
+              style={styles.name}
+              color={isSelected ? 'primary' : 'text'}
+            >
               {profile.name}
             </AppText>
           </Touchable>
@@ -91,5 +96,6 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: RADIUS.full,
   },
+  name: { maxWidth: 168 },
   profileChip: { gap: 6, paddingLeft: SPACING.xs, paddingRight: 14 },
 });

@@ -34,7 +34,7 @@ function AddChildRow(): ReactElement {
   return (
     <ListGroup>
       <ListRow
-        leading={<Illustration name="mascot" size={48} />}
+        leading={<Illustration name="babyBottle" size={36} />}
         title={t('vaccines.addChild.title')}
         subtitle={t('vaccines.addChild.message')}
         onPress={() => navigation.navigate('ChildEditor')}

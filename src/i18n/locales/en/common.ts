@@ -133,9 +133,9 @@ export const common = {
     malformed: 'Enter a number, such as 7.5.',
     tooPrecise: 'Use one decimal place at most.',
     grams: '{{rangeMessage}} If that is in grams, enter {{weightKg}}.',
-    childHeightCm: 'Enter a height between {{min}} and {{max}} cm.',
-    childWeightKg: 'Enter a weight between {{min}} and {{max}} kg.',
-    motherHeightCm: 'Enter a height between {{min}} and {{max}} cm.',
-    motherWeightKg: 'Enter a weight between {{min}} and {{max}} kg.',
+    childHeightCm: 'Enter a height between {{min}} and {{max}}\u00a0cm.',
+    childWeightKg: 'Enter a weight between {{min}} and {{max}}\u00a0kg.',
+    motherHeightCm: 'Enter a height between {{min}} and {{max}}\u00a0cm.',
+    motherWeightKg: 'Enter a weight between {{min}} and {{max}}\u00a0kg.',
   },
 };

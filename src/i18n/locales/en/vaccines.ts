@@ -61,7 +61,7 @@ export const vaccines = {
     pastDeadline:
       '{{reason}} That is past the usual age limit, so ask your doctor.',
     unrecorded:
-      'Add the date of dose {{index}}, or ask your doctor if it was missed.',
+      'Add the date of dose\u00a0{{index}}, or ask your doctor if it was missed.',
     season: 'Usually given in {{months}}. At other times, ask your doctor.',
     alternatives: 'Either this or {{names}}, not both.',
     unusedAlternative:
@@ -98,7 +98,7 @@ export const vaccines = {
     editTitle: 'Edit record',
     name: 'Vaccine name',
     nameMissing: 'Enter the vaccine’s name.',
-    namePlaceholder: 'For example, hepatitis A',
+    namePlaceholder: 'e.g. hepatitis A',
     date: 'Date',
     note: 'Note',
     notePlaceholder: 'Clinic, lot number, any reaction',

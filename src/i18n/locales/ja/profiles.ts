@@ -4,8 +4,7 @@ export const profiles = {
   edit: 'プロフィールの編集',
   born: '{{date}}生まれ',
   due: '出産予定日 {{date}}',
-  privacyNote:
-    'プロフィールはこの端末だけに保存され、市に送られることはありません。',
+  privacyNote: 'プロフィールはこの端末だけに保存され、市には送られません。',
   empty: {
     title: '家族を登録しましょう',
     message:
@@ -37,7 +36,7 @@ export const profiles = {
     hamster: 'ハムスター',
   },
   errors: {
-    nameMissing: '名前かニックネームを入力してください。',
+    nameMissing: '名前を入力してください。',
     birthDateInFuture: '誕生日は今日以前の日付にしてください。',
     birthDateTooOld: '誕生日は7年以内の日付にしてください。',
     birthDateAfterRecord:
@@ -62,8 +61,7 @@ export const profiles = {
     action: '赤ちゃんが生まれたら',
     actionHint: '妊娠の登録をお子さんのプロフィールに切り替えます',
     title: 'ようこそ、赤ちゃん',
-    message:
-      'ご出産おめでとうございます。妊娠中の体重の記録は、日記からいつでも見られます。',
+    message: 'ご出産おめでとうございます。\n妊娠中の体重は日記に残ります。',
     hasTwin: 'ふたごのもう1人も登録する',
     twinName: 'もう1人の名前・ニックネーム',
     twinSex: 'もう1人の性別',

@@ -1,7 +1,8 @@
 export const vaccines = {
   sections: { routine: '定期接種', voluntary: '任意接種', checkups: '健診' },
   dose: '{{index}}回目',
-  doseTitle: '{{name}} {{index}}回目',
+  // U+2060 prevents a line break inside the dose number.
+  doseTitle: '{{name}} {{index}}\u2060回\u2060目',
   doseCount_other: '全{{count}}回',
   liveVaccine: '注射の生ワクチン',
   recordDate: '日付を記録',
@@ -25,7 +26,7 @@ export const vaccines = {
     unrecorded: '未記録',
     periodEnded: '期間終了',
     upcoming: 'これから',
-    overdue: '期限切れ',
+    overdue: '期限超過',
     beforeEarliestDate: '間隔待ち',
     beforeTargetDate: '対象年齢',
     outOfSeason: '対象年齢',
@@ -43,11 +44,11 @@ export const vaccines = {
   advice: {
     minimumAge:
       '対象年齢を日数で数えているため、医療機関の案内より最大3日遅くなることがあります。',
-    doseInterval_other: '{{index}}回目の{{count}}日後から受けられます。',
+    doseInterval_other: '{{index}}回目の{{count}}日後にあたります。',
     liveVaccineInterval:
       '注射の生ワクチン同士のため、同じ日に受ける場合を除き、{{name}}の{{dayCount}}日後からになります。',
     periodEnded: '接種できる期間が終わりました。医師にご相談ください。',
-    overdue: 'これからの受け方は、医師にご相談ください。',
+    overdue: '受け方は医師にご相談ください。',
     pastDeadline: '{{reason}}期限を過ぎるため、医師にご相談ください。',
     unrecorded:
       '{{index}}回目の日付を記録しましょう。受けていない場合は、医師にご相談ください。',
@@ -73,9 +74,8 @@ export const vaccines = {
     markNotNeeded: '接種不要にする',
     markNeeded: 'スケジュールに戻す',
     notNeededHint:
-      '医師に不要と言われたときは、{{name}}のこのワクチンのリマインダーを止められます。',
-    notNeeded:
-      '{{name}}は「接種不要」に設定されています。リマインダーは届きません。',
+      '医師に不要と言われたときは、このワクチンのリマインダーを止められます。',
+    notNeeded: '「接種不要」にしているため、リマインダーは届きません。',
   },
   editor: {
     title: '接種を記録',
@@ -108,7 +108,7 @@ export const vaccines = {
     save_other: '{{count}}件を保存',
     saveAndAddNext: '保存して次の接種日へ',
     saved_other: '{{count}}件の接種を記録しました',
-    noDose: '受けた接種を1つ以上選んでください。',
+    noDose: '受けた回を選んでください。',
     editorTitle: '{{name}}の接種を記録',
     doses: '受けたワクチン',
   },
@@ -152,6 +152,6 @@ export const vaccines = {
     from: '{{date}}〜',
     inDays_other: 'あと{{count}}日',
     inMonths: '{{monthCount}}か月後',
-    olderDoses_other: '未記録の定期接種が{{count}}件あります',
+    olderDoses_other: '未記録の接種が{{count}}件',
   },
 };
