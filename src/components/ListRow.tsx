@@ -9,13 +9,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Tone } from '../theme/colors';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
+import { MAX_FONT_SCALE_WITH_ICON } from '../theme/typography';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
-
-/** Above this, a word no longer fits between the icon and a control at 320 pt. */
-const MAX_FONT_SCALE_WITH_ICON = 1.5;
 
 /** At the default text size. A value or badge that leaves the title less wraps below it. */
 const MIN_TITLE_WIDTH = 116;

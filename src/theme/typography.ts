@@ -26,3 +26,6 @@ export type TextVariant = keyof typeof TYPOGRAPHY;
 
 /** Without a line height, which misplaces the text of an input on iOS. */
 export const INPUT_TYPOGRAPHY = { fontFamily: FONTS.medium, fontSize: 16 };
+
+/** Above this, a word no longer fits between an icon and a control at 320 pt. */
+export const MAX_FONT_SCALE_WITH_ICON = 1.5;

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Highlight } from '../../components/Highlight';
 import { SPACING } from '../../theme/metrics';
+import { MAX_FONT_SCALE_WITH_ICON } from '../../theme/typography';
 
 interface CardHeaderProps {
   thumbnail: ReactElement;
@@ -18,9 +19,10 @@ export function CardHeader({
   title,
   children,
 }: CardHeaderProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.header}>
-      {thumbnail}
+      {fontScale <= MAX_FONT_SCALE_WITH_ICON && thumbnail}
       <View style={styles.texts}>
         <AppText variant="bodyBold">
           <Highlight text={title} />

@@ -52,7 +52,12 @@ export function ResultCount({
 }): ReactElement {
   return (
     <View style={styles.resultCount}>
-      <AppText aria-live="polite" variant="caption" color="textSecondary">
+      <AppText
+        aria-live="polite"
+        variant="caption"
+        color="textSecondary"
+        style={styles.countText}
+      >
         {text}
       </AppText>
       {children}
@@ -70,8 +75,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'center',
     justifyContent: 'space-between',
-    minHeight: 36,
   },
+  countText: { paddingVertical: SPACING.sm },
 });

@@ -95,7 +95,11 @@ export function MapScreen(props: TabScreenProps<'Map'>): ReactElement {
         {!(isCardShown && isCompact) && <MapControls />}
       </View>
       <View
-        style={[styles.body, isCardShown && !isMapShown && styles.behindCard]}
+        style={[
+          styles.body,
+          isCompact && styles.compactBody,
+          isCardShown && !isMapShown && styles.behindCard,
+        ]}
       >
         {isMapShown ? (
           <MapButtons
@@ -114,6 +118,7 @@ export function MapScreen(props: TabScreenProps<'Map'>): ReactElement {
           <SelectionCard
             routeQuery={routeQuery}
             isMapAvailable={isMapAvailable}
+            isCompact={isCompact}
           />
         )}
       </View>
@@ -124,6 +129,7 @@ export function MapScreen(props: TabScreenProps<'Map'>): ReactElement {
 const styles = StyleSheet.create({
   // The card scrolls rather than leave less of the map than `minHeight`.
   body: { flex: 1, minHeight: 160, pointerEvents: 'box-none' },
+  compactBody: { minHeight: '35%' },
   behindCard: { marginBottom: -RADIUS.sheet },
   cardSlot: { flexShrink: 1, pointerEvents: 'box-none' },
   // The map provider's terms forbid covering its logo and legal link at the bottom edge.

@@ -36,10 +36,13 @@ const NO_ROOM_MESSAGE_KEYS = {
 interface SelectionCardProps {
   routeQuery: RouteQuery;
   isMapAvailable: boolean;
+  /** A compact route card omits the amenities and hours, to leave room for the route. */
+  isCompact: boolean;
 }
 
 function PlaceCard({
   place,
+  isCompact,
   ...routeProps
 }: SelectionCardProps & { place: Place }): ReactElement {
   const { joinParts } = useFormatters();
@@ -64,8 +67,12 @@ function PlaceCard({
         )
       }
     >
-      <LayerBadges place={place} />
-      <PlaceSchedule place={place} />
+      {!(isRouting && isCompact) && (
+        <>
+          <LayerBadges place={place} />
+          <PlaceSchedule place={place} />
+        </>
+      )}
       {!(isRouting && routeProps.isMapAvailable) && (
         <LocationLine>{joinParts([address, distance])}</LocationLine>
       )}
