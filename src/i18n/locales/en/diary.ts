@@ -102,8 +102,8 @@ export const diary = {
       baseline: 'Weight before pregnancy',
     },
     guideline: {
-      range: 'Guideline: {{min}}–{{max}} kg in total',
-      upperLimit: 'Guideline: up to about {{max}} kg in total',
+      range: 'Guideline: {{min}}–{{max}}\u00a0kg in total',
+      upperLimit: 'Guideline: up to about {{max}}\u00a0kg in total',
       message:
         'Every pregnancy is different, so take this as a gentle guide. Your doctor or midwife can tell you what suits you.',
       credit: 'Source: Japan Society of Obstetrics and Gynecology, 2021',

@@ -116,8 +116,7 @@ export const vaccines = {
   },
   handbook: {
     title: 'Copy from the handbook',
-    message:
-      'Doses your child has had show as due or overdue until you add their dates.',
+    message: 'Past doses show as due or overdue until you add their dates.',
   },
   visit: {
     title: 'Record a visit',
