@@ -45,12 +45,14 @@ export function getMeasurements(
   entries: readonly DiaryEntry[],
   measure: Measure,
 ): Measurement[] {
-  return entries.flatMap(entry => {
+  const measurements: Measurement[] = [];
+  for (const entry of entries) {
     const value = getMeasuredValue(entry, measure);
-    return value === undefined
-      ? []
-      : { recordId: entry.id, date: entry.date, value };
-  });
+    if (value !== undefined) {
+      measurements.push({ recordId: entry.id, date: entry.date, value });
+    }
+  }
+  return measurements;
 }
 
 /** Finds the latest of the newest-first `measurements` up to `date`, other than the edited record's. */
