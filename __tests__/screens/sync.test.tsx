@@ -102,6 +102,17 @@ describe('a failed sync', () => {
     ).toBeOnTheScreen();
   });
 
+  test('shows a cache whose sync time was not stored as downloaded', async () => {
+    const phone = await renderApp({ feed });
+    await closeApp();
+    phone.databases.cache.values.delete('lastSyncedAt');
+    phone.networkMonitor.setOnline(false);
+    await launchApp(phone);
+    expect(
+      screen.getByText('Offline. Showing what was last downloaded.'),
+    ).toBeOnTheScreen();
+  });
+
   test('does not block the other datasets', async () => {
     const phone = await createPhone({ feed });
     phone.feedServer.faults.wards = 'serverError';

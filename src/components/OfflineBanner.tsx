@@ -25,9 +25,11 @@ export function OfflineBanner({
       />
     );
   }
+  // A dataset is stored before its sync time, and the app can be killed in between.
+  const isCached = status.availability === 'ready';
   const message =
     status.lastSyncedAt === undefined
-      ? t('common.feed.neverSynced')
+      ? t(isCached ? 'common.feed.syncTimeUnknown' : 'common.feed.neverSynced')
       : t('common.feed.lastSynced', {
           time: formatTimestamp(status.lastSyncedAt),
         });

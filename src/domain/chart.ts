@@ -82,16 +82,16 @@ export function omitOverlappingPoints<Item extends Point>(
   points: readonly Item[],
   minDistance: number,
 ): Item[] {
-  const keptPoints: Item[] = [];
+  const distinctPoints: Item[] = [];
   for (const point of points) {
-    const isOverlapping = keptPoints.some(
+    const isOverlapping = distinctPoints.some(
       ({ x, y }) => Math.hypot(x - point.x, y - point.y) < minDistance,
     );
     if (!isOverlapping) {
-      keptPoints.push(point);
+      distinctPoints.push(point);
     }
   }
-  return keptPoints;
+  return distinctPoints;
 }
 
 /**

@@ -1,3 +1,4 @@
+import { zEventType } from '../api/generated/zod.gen';
 import type { CalendarDate, TimeOfDay, Timestamp } from '../types/common';
 import type { Event, EventType } from '../types/feed';
 import type { DateRange } from './calendarDate';
@@ -7,15 +8,7 @@ import { DEFAULT_DATE_PRESET, type DateFilter } from './dateFilter';
 import type { Family } from './family';
 import { matchesSelection } from './targeting';
 
-export const EVENT_TYPES: readonly EventType[] = [
-  'workshop',
-  'class',
-  'play',
-  'storytime',
-  'consultation',
-  'festival',
-  'other',
-];
+export const EVENT_TYPES: readonly EventType[] = zEventType.options;
 
 export interface EventFilters {
   dates: DateFilter;

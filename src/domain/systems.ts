@@ -1,15 +1,10 @@
+import { zPurpose } from '../api/generated/zod.gen';
 import type { AgeBand, Purpose, SupportSystem } from '../types/feed';
 import { sortBy } from './collections';
 import { AGE_BANDS, type Family } from './family';
 import { hasCommonValue, matchesSelection } from './targeting';
 
-export const PURPOSES: readonly Purpose[] = [
-  'money',
-  'health',
-  'childcare',
-  'consultation',
-  'pregnancy',
-];
+export const PURPOSES: readonly Purpose[] = zPurpose.options;
 
 export const SYSTEM_SORT_ORDERS = [
   'bestMatch',

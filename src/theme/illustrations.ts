@@ -23,7 +23,6 @@ import lion from '../../assets/illustrations/lion.png';
 import magnifyingGlassTiltedLeft from '../../assets/illustrations/magnifying-glass-tilted-left.png';
 import mascot from '../../assets/illustrations/mascot.png';
 import megaphone from '../../assets/illustrations/megaphone.png';
-import musicalNotes from '../../assets/illustrations/musical-notes.png';
 import openBook from '../../assets/illustrations/open-book.png';
 import panda from '../../assets/illustrations/panda.png';
 import parcel from '../../assets/illustrations/parcel.png';
@@ -67,7 +66,6 @@ export const ILLUSTRATIONS = {
   magnifyingGlassTiltedLeft,
   mascot,
   megaphone,
-  musicalNotes,
   openBook,
   parcel,
   panda,

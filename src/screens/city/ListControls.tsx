@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
 import { ChipRow } from '../../components/Chip';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { SearchBox } from '../../components/SearchBox';
@@ -42,40 +41,10 @@ export function ListControls({
   );
 }
 
-/** The first row of a City list: the result count, and optionally a control. */
-export function ResultCount({
-  text,
-  children,
-}: {
-  text: string;
-  children?: ReactNode;
-}): ReactElement {
-  return (
-    <View style={styles.resultCount}>
-      <AppText
-        aria-live="polite"
-        variant="caption"
-        color="textSecondary"
-        style={styles.countText}
-      >
-        {text}
-      </AppText>
-      {children}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   controls: {
     gap: SPACING.sm,
     paddingHorizontal: SCREEN_MARGIN,
     paddingBottom: 6,
   },
-  resultCount: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
-  countText: { paddingVertical: SPACING.sm },
 });

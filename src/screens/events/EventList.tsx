@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { CardList } from '../../components/layout/CardList';
+import { ResultCount } from '../../components/ResultCount';
 import { SectionHeader } from '../../components/Section';
 import { resolveDateRange } from '../../domain/dateFilter';
 import {
@@ -20,7 +21,7 @@ import {
   eventFiltersChanged,
   selectEventView,
 } from '../../store/slices/filtersSlice';
-import { ListControls, ResultCount } from '../city/ListControls';
+import { ListControls } from '../city/ListControls';
 import { ListPlaceholder } from '../city/ListPlaceholder';
 import { EmptyDayRow } from './EmptyDayRow';
 import { EventCalendar } from './EventCalendar';

@@ -6,6 +6,7 @@ import { Banner } from '../../components/Banner';
 import { HighlightContext } from '../../components/Highlight';
 import { CardList } from '../../components/layout/CardList';
 import { OfflineBanner } from '../../components/OfflineBanner';
+import { ResultCount } from '../../components/ResultCount';
 import { getPlaceKey, toPlaceReference } from '../../domain/places';
 import { useFeedStatus } from '../../hooks/useFeedStatus';
 import { useFormatters } from '../../i18n/LocaleProvider';
@@ -27,7 +28,6 @@ import {
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
 import type { FeedStatus } from '../../types/feedStatus';
 import { MAP_LAYERS, type Place } from '../../types/map';
-import { ResultCount } from '../city/ListControls';
 import { ListPlaceholder } from '../city/ListPlaceholder';
 import { PlaceListCard } from './PlaceListCard';
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { CardList } from '../../components/layout/CardList';
+import { ResultCount } from '../../components/ResultCount';
 import { searchSalons } from '../../domain/feedSearch';
 import { DEFAULT_SALON_FILTERS, type SalonFilters } from '../../domain/salons';
 import { useFeedStatus } from '../../hooks/useFeedStatus';
@@ -16,7 +17,7 @@ import {
 import { selectLocation } from '../../store/slices/deviceSlice';
 import { salonFiltersChanged } from '../../store/slices/filtersSlice';
 import { WardChip } from '../city/FilterChips';
-import { ListControls, ResultCount } from '../city/ListControls';
+import { ListControls } from '../city/ListControls';
 import { ListPlaceholder } from '../city/ListPlaceholder';
 import { SalonCard } from './SalonCard';
 import { SalonDateChip } from './SalonDateChip';

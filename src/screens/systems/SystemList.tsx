@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CardList } from '../../components/layout/CardList';
 import { MultiSelectChip } from '../../components/MultiSelectChip';
+import { ResultCount } from '../../components/ResultCount';
 import { AGE_BANDS } from '../../domain/family';
 import { searchSystems } from '../../domain/feedSearch';
 import {
@@ -19,7 +20,7 @@ import {
   systemFiltersChanged,
 } from '../../store/slices/filtersSlice';
 import { MyChildrenChip, WardChip } from '../city/FilterChips';
-import { ListControls, ResultCount } from '../city/ListControls';
+import { ListControls } from '../city/ListControls';
 import { ListPlaceholder } from '../city/ListPlaceholder';
 import { SortButton } from './SortButton';
 import { SystemCard } from './SystemCard';

@@ -30,7 +30,7 @@ export const selectLocalizedCheckups = createSelector(
 );
 
 /** The vaccines and checkups in these schedules are localized. */
-export const selectChildSchedules = createSelector(
+const selectChildSchedules = createSelector(
   [
     selectChildren,
     selectLocalizedVaccines,

@@ -75,6 +75,7 @@ export const common = {
     lastSynced: 'Offline. Last updated {{time}}',
     refreshing: 'Updating…',
     refreshFailed: 'Couldn’t update. Check your connection, or try later.',
+    syncTimeUnknown: 'Offline. Showing what was last downloaded.',
     neverSynced: 'Offline. City information has not been downloaded yet.',
     offline: {
       title: 'You’re offline',

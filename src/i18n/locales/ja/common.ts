@@ -69,6 +69,7 @@ export const common = {
     refreshing: '更新しています…',
     refreshFailed:
       '更新できませんでした。通信状況を確認するか、時間をおいてお試しください。',
+    syncTimeUnknown: 'オフラインです。前回の情報を表示しています。',
     neverSynced: 'オフラインです。市の情報をまだ取得できていません。',
     offline: {
       title: 'オフラインです',
