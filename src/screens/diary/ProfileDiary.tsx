@@ -12,7 +12,7 @@ import { selectChildEntries } from '../../store/selectors/diarySelectors';
 import { selectProfiles } from '../../store/selectors/profileSelectors';
 import { SCREEN_MARGIN, SPACING } from '../../theme/metrics';
 import type { Child, ChildProfile } from '../../types/records';
-import { ProfileChips } from '../shared/ProfileChips';
+import { ProfileChips } from '../common/ProfileChips';
 import { GrowthSection } from './graphs/GrowthSection';
 import { PregnancyWeightSection } from './graphs/PregnancyWeightSection';
 import { TimelineSection } from './timeline/TimelineSection';

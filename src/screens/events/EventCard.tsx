@@ -16,7 +16,7 @@ import { useFormatters, useLanguage } from '../../i18n/LocaleProvider';
 import { SPACING } from '../../theme/metrics';
 import type { Event } from '../../types/feed';
 import { LocationLine } from '../city/LocationLine';
-import { SaveButton } from '../shared/SaveButton';
+import { SaveButton } from '../common/SaveButton';
 import { EVENT_ART } from './eventArt';
 import { EventDateTile } from './EventDateTile';
 import { useEventSchedule } from './useEventSchedule';

@@ -21,8 +21,8 @@ import type { Event } from '../../types/feed';
 import type { FeedStatus } from '../../types/feedStatus';
 import type { ScreenProps } from '../../types/navigation';
 import { AddToCalendarFooter } from '../city/AddToCalendarFooter';
-import { PlaceMapCard } from '../shared/PlaceMapCard';
-import { SaveButton } from '../shared/SaveButton';
+import { PlaceMapCard } from '../common/PlaceMapCard';
+import { SaveButton } from '../common/SaveButton';
 import { EVENT_ART } from './eventArt';
 import { useEventSchedule } from './useEventSchedule';
 

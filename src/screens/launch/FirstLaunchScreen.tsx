@@ -14,7 +14,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { firstLaunchCompleted } from '../../store/slices/usageSlice';
 import { SPACING } from '../../theme/metrics';
 import type { ScreenProps } from '../../types/navigation';
-import { HomeWardRow } from '../shared/HomeWardRow';
+import { HomeWardRow } from '../common/HomeWardRow';
 
 const MIN_SCENE_SIZE = 120;
 const MAX_SCENE_SIZE = 260;

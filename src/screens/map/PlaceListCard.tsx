@@ -13,7 +13,7 @@ import { useTheme } from '../../theme/theme';
 import type { Place } from '../../types/map';
 import { CardHeader } from '../city/CardHeader';
 import { LocationLine } from '../city/LocationLine';
-import { SaveButton } from '../shared/SaveButton';
+import { SaveButton } from '../common/SaveButton';
 import { LayerBadges } from './LayerBadges';
 import { getLayerIcon } from './layerIcons';
 import { PlaceSchedule } from './PlaceSchedule';

@@ -15,7 +15,7 @@ import {
 } from '../../store/slices/mapSlice';
 import type { Place } from '../../types/map';
 import { LocationLine } from '../city/LocationLine';
-import { SaveButton } from '../shared/SaveButton';
+import { SaveButton } from '../common/SaveButton';
 import { ColocatedPlaces } from './ColocatedPlaces';
 import { LayerBadges } from './LayerBadges';
 import { MapCard } from './MapCard';

@@ -13,7 +13,7 @@ import {
   selectSettings,
   settingsChanged,
 } from '../../store/slices/settingsSlice';
-import { HomeWardRow } from '../shared/HomeWardRow';
+import { HomeWardRow } from '../common/HomeWardRow';
 import { NotificationsOffBanner } from './NotificationsOffBanner';
 import { ReminderHourRow } from './ReminderHourRow';
 

@@ -19,7 +19,7 @@ import { selectPregnancy } from '../../store/selectors/profileSelectors';
 import { selectToday } from '../../store/slices/clockSlice';
 import { convertPregnancy } from '../../store/thunks/profileThunks';
 import { SPACING } from '../../theme/metrics';
-import { buildOptionalSchema } from '../shared/fieldSchemas';
+import { buildOptionalSchema } from '../common/fieldSchemas';
 import { SexField } from './SexField';
 import { useProfileFieldSchemas } from './useProfileFieldSchemas';
 

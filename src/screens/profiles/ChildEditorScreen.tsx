@@ -20,7 +20,7 @@ import { selectToday } from '../../store/slices/clockSlice';
 import { saveProfiles } from '../../store/thunks/profileThunks';
 import type { ScreenProps } from '../../types/navigation';
 import { AVATARS } from '../../types/records';
-import { buildOptionalSchema } from '../shared/fieldSchemas';
+import { buildOptionalSchema } from '../common/fieldSchemas';
 import { AvatarField } from './AvatarField';
 import { BirthRow } from './BirthRow';
 import { ProfilePhotoField } from './ProfilePhotoField';

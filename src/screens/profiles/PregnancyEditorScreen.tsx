@@ -21,7 +21,7 @@ import { saveProfiles } from '../../store/thunks/profileThunks';
 import {
   buildMeasurementSchema,
   buildOptionalSchema,
-} from '../shared/fieldSchemas';
+} from '../common/fieldSchemas';
 import { BirthRow } from './BirthRow';
 import { ProfilePhotoField } from './ProfilePhotoField';
 import { RemoveProfileButton } from './RemoveProfileButton';

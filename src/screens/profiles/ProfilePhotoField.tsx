@@ -9,7 +9,7 @@ import type { PhotoImport } from '../../hooks/usePhotoImport';
 import type { PhotoSource } from '../../ports/photos';
 import { SPACING } from '../../theme/metrics';
 import type { ChildProfile } from '../../types/records';
-import { PHOTO_SOURCE_BUTTONS } from '../shared/photoSourceButtons';
+import { PHOTO_SOURCE_BUTTONS } from '../common/photoSourceButtons';
 
 interface ProfilePhotoFieldProps extends Pick<ChildProfile, 'kind' | 'avatar'> {
   photoImport: PhotoImport;

@@ -11,7 +11,7 @@ import { PickerField } from '../../components/form/PickerField';
 import { useWards } from '../../hooks/useWards';
 import { useAppSelector } from '../../store/hooks';
 import { selectHomeWard } from '../../store/slices/settingsSlice';
-import { WardSheet } from '../shared/WardSheet';
+import { WardSheet } from '../common/WardSheet';
 
 interface WardFieldProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;

@@ -17,7 +17,7 @@ import {
   buildMaxLengthSchema,
   buildTextSchema,
   useDateRangeSchema,
-} from '../shared/fieldSchemas';
+} from '../common/fieldSchemas';
 
 type ProfileFieldSchemas = Record<
   'name' | 'birthDate' | 'dueDate',

@@ -18,7 +18,7 @@ import type { CalendarDate } from '../../types/common';
 import type { Salon } from '../../types/feed';
 import { CardHeader } from '../city/CardHeader';
 import { LocationLine } from '../city/LocationLine';
-import { SaveButton } from '../shared/SaveButton';
+import { SaveButton } from '../common/SaveButton';
 import { getSalonArt } from './salonArt';
 import { SessionBadge } from './SessionBadge';
 import { SessionText } from './SessionText';

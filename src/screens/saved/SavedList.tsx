@@ -12,8 +12,8 @@ import { useFeedStatus } from '../../hooks/useFeedStatus';
 import { useAppSelector } from '../../store/hooks';
 import { selectSavedGroups } from '../../store/selectors/catalogSelectors';
 import { SAVABLE_DATASETS, type SavedItem } from '../../types/records';
+import { SaveButton } from '../common/SaveButton';
 import { CatalogCard } from '../search/CatalogCard';
-import { SaveButton } from '../shared/SaveButton';
 
 type Row = { key: string } & (
   | { type: 'header'; group: SavedGroup }

@@ -7,7 +7,7 @@ import { StackScreen } from '../../components/layout/StackScreen';
 import { ListGroup, ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import type { ScreenProps } from '../../types/navigation';
-import { HomeWardRow } from '../shared/HomeWardRow';
+import { HomeWardRow } from '../common/HomeWardRow';
 import { FamilyRow } from './FamilyRow';
 import { LanguageRow } from './LanguageRow';
 import { useLastExportText } from './useLastExportText';

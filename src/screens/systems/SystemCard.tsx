@@ -12,7 +12,7 @@ import { useWards } from '../../hooks/useWards';
 import { useLanguage } from '../../i18n/LocaleProvider';
 import type { SupportSystem } from '../../types/feed';
 import { CardHeader } from '../city/CardHeader';
-import { SaveButton } from '../shared/SaveButton';
+import { SaveButton } from '../common/SaveButton';
 import { PurposeBadges } from './PurposeBadges';
 import { getSystemArt } from './systemArt';
 

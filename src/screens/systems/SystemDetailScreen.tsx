@@ -21,7 +21,7 @@ import { selectCityUtcOffsetMinutes } from '../../store/slices/clockSlice';
 import type { SupportSystem } from '../../types/feed';
 import type { FeedStatus } from '../../types/feedStatus';
 import type { ScreenProps } from '../../types/navigation';
-import { SaveButton } from '../shared/SaveButton';
+import { SaveButton } from '../common/SaveButton';
 import { PurposeBadges } from './PurposeBadges';
 import { getSystemArt } from './systemArt';
 

@@ -19,7 +19,7 @@ import { selectChildren } from '../../store/selectors/profileSelectors';
 import { selectSelectedSchedule } from '../../store/selectors/vaccineSelectors';
 import { SPACING } from '../../theme/metrics';
 import type { TabScreenProps, VaccineSection } from '../../types/navigation';
-import { ProfileChips } from '../shared/ProfileChips';
+import { ProfileChips } from '../common/ProfileChips';
 import { CheckupList } from './CheckupList';
 import { HandbookSuggestion } from './HandbookSuggestion';
 import { OtherVaccinations } from './OtherVaccinations';

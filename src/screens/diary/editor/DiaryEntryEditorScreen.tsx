@@ -21,7 +21,7 @@ import { saveDiaryEntry } from '../../../store/thunks/diaryThunks';
 import { deleteRecords } from '../../../store/thunks/recordThunks';
 import type { ScreenProps } from '../../../types/navigation';
 import { DIARY_ENTRY_TYPES, type DiaryEntry } from '../../../types/records';
-import { RecordDateField } from '../../shared/RecordDateField';
+import { RecordDateField } from '../../common/RecordDateField';
 import { ENTRY_TYPE_STYLES } from '../entryTypeStyles';
 import { useChildSnapshot } from '../useChildSnapshot';
 import { EntryPhotosField } from './EntryPhotosField';

@@ -8,7 +8,7 @@ import { Touchable } from '../../../components/Touchable';
 import type { PhotoSource } from '../../../ports/photos';
 import { RADIUS, SPACING } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/theme';
-import { PHOTO_SOURCE_BUTTONS } from '../../shared/photoSourceButtons';
+import { PHOTO_SOURCE_BUTTONS } from '../../common/photoSourceButtons';
 
 export const PHOTO_TILE_HEIGHT = 84;
 

@@ -27,7 +27,7 @@ import type { PregWeight } from '../../../types/records';
 import {
   buildMeasurementSchema,
   useDateRangeSchema,
-} from '../../shared/fieldSchemas';
+} from '../../common/fieldSchemas';
 import { UNITS } from '../measurementText';
 import { useMeasurementHint } from './useMeasurementHint';
 

@@ -12,8 +12,8 @@ import {
 import {
   buildMaxLengthSchema,
   buildMeasurementSchema,
-} from '../../shared/fieldSchemas';
-import { useRecordDateSchema } from '../../shared/RecordDateField';
+} from '../../common/fieldSchemas';
+import { useRecordDateSchema } from '../../common/RecordDateField';
 
 type EntryFields = Omit<DiaryEntry, 'id' | 'childId' | 'updatedAt'>;
 

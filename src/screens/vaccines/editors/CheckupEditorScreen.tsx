@@ -17,7 +17,7 @@ import type { ScreenProps } from '../../../types/navigation';
 import {
   RecordDateField,
   useRecordDateSchema,
-} from '../../shared/RecordDateField';
+} from '../../common/RecordDateField';
 import { useScheduleSnapshot } from '../useScheduleSnapshot';
 import { DeleteRecordButton } from './DeleteRecordButton';
 import { RecordSubject } from './RecordSubject';

@@ -12,11 +12,11 @@ import { selectRecordById } from '../../../store/selectors/recordSelectors';
 import { selectToday } from '../../../store/slices/clockSlice';
 import { saveVaccinations } from '../../../store/thunks/vaccineThunks';
 import type { ScreenProps } from '../../../types/navigation';
-import { buildMaxLengthSchema } from '../../shared/fieldSchemas';
+import { buildMaxLengthSchema } from '../../common/fieldSchemas';
 import {
   RecordDateField,
   useRecordDateSchema,
-} from '../../shared/RecordDateField';
+} from '../../common/RecordDateField';
 import { useDoseTexts } from '../useDoseTexts';
 import { useScheduleSnapshot } from '../useScheduleSnapshot';
 import { DeleteRecordButton } from './DeleteRecordButton';

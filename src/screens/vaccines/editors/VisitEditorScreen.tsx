@@ -24,7 +24,7 @@ import type { ScreenProps } from '../../../types/navigation';
 import {
   RecordDateField,
   useRecordDateSchema,
-} from '../../shared/RecordDateField';
+} from '../../common/RecordDateField';
 import { useScheduleSnapshot } from '../useScheduleSnapshot';
 import { useEarlyDoseConfirmation } from './useEarlyDoseConfirmation';
 import { VisitDoseRow } from './VisitDoseRow';
