@@ -15,5 +15,5 @@ await runCommand(async () => {
   logger.info({ port: server.port }, 'server listening');
 
   logger.info({ signal: await shutdownSignal }, 'server shutting down');
-  await server.close();
+  await server.stopServer();
 });

@@ -18,7 +18,7 @@ const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 interface RunningServer {
   port: number;
   /** Finishes the requests in flight, then releases every resource. */
-  close(): Promise<void>;
+  stopServer(): Promise<void>;
 }
 
 /** Loads every dataset, then listens. Rejects if PostgreSQL is unreachable. */
@@ -37,7 +37,7 @@ export async function startServer(
     createApp({ config, logger, feedCache, routePlanner }),
   );
 
-  async function close(): Promise<void> {
+  async function stopServer(): Promise<void> {
     const timer = setTimeout(
       () => server.closeAllConnections(),
       SHUTDOWN_TIMEOUT_MS,
@@ -52,8 +52,8 @@ export async function startServer(
     await feedCache.startPolling();
     await once(server.listen(config.port, config.host), 'listening');
   } catch (error) {
-    await close();
+    await stopServer();
     throw error;
   }
-  return { port: (server.address() as AddressInfo).port, close };
+  return { port: (server.address() as AddressInfo).port, stopServer };
 }

@@ -21,7 +21,7 @@ export async function startTestServer(
 ): Promise<string> {
   const config = loadConfig({ ...SERVER_ENVIRONMENT, ...environment });
   const server = await startServer(config, logger);
-  onTestFinished(server.close);
+  onTestFinished(server.stopServer);
   return `http://127.0.0.1:${server.port}`;
 }
 
