@@ -34,15 +34,15 @@ describe.each(DATASET_CASES)(
   ({ dataset, schema, minimumCount }) => {
     const items = city[dataset];
 
-    it('match the feed schema', () => {
+    test('match the feed schema', () => {
       expect(items.map(item => schema.parse(item))).toEqual(items);
     });
 
-    it(`number at least ${minimumCount}`, () => {
+    test(`number at least ${minimumCount}`, () => {
       expect(items.length).toBeGreaterThanOrEqual(minimumCount);
     });
 
-    it('have ten times as many unique ids at scale 10', () => {
+    test('have ten times as many unique ids at scale 10', () => {
       const ids = new Set(largeCity[dataset].map(item => item.id));
 
       expect(ids.size).toBe(items.length * 10);
@@ -51,15 +51,15 @@ describe.each(DATASET_CASES)(
 );
 
 describe('buildSampleCity', () => {
-  it('returns equal content for the same date', () => {
+  test('returns equal content for the same date', () => {
     expect(buildSampleCity(TODAY)).toEqual(city);
   });
 
-  it('keeps ids and coordinates on another date', () => {
+  test('keeps ids and coordinates on another date', () => {
     expect(listPlaces(buildSampleCity('2028-02-29'))).toEqual(listPlaces(city));
   });
 
-  it('gives salons and facilities unique names in both languages', () => {
+  test('gives salons and facilities unique names in both languages', () => {
     const names = [...city.salons, ...city.facilities].flatMap(place => [
       place.name,
       place.translations?.en?.name,
@@ -68,7 +68,7 @@ describe('buildSampleCity', () => {
     expect(new Set(names).size).toBe(names.length);
   });
 
-  it('references only wards of the reference content', () => {
+  test('references only wards of the reference content', () => {
     const wardIds = [
       ...[...city.systems, ...city.notices].flatMap(item => item.wards),
       ...[...city.events, ...city.salons, ...city.facilities].map(
@@ -79,17 +79,20 @@ describe('buildSampleCity', () => {
     expect(new Set(wardIds)).toEqual(new Set(wards.items.map(ward => ward.id)));
   });
 
-  it.each(wards.items)('schedules a salon in $id on each of 90 days', ward => {
-    const openDates = city.salons
-      .filter(salon => salon.ward === ward.id)
-      .flatMap(salon => salon.sessions)
-      .filter(session => session.status === 'scheduled')
-      .map(session => session.date);
+  test.each(wards.items)(
+    'schedules a salon in $id on each of 90 days',
+    ward => {
+      const openDates = city.salons
+        .filter(salon => salon.ward === ward.id)
+        .flatMap(salon => salon.sessions)
+        .filter(session => session.status === 'scheduled')
+        .map(session => session.date);
 
-    expect(new Set(openDates).size).toBe(90);
-  });
+      expect(new Set(openDates).size).toBe(90);
+    },
+  );
 
-  it('cancels a session today', () => {
+  test('cancels a session today', () => {
     const sessions = city.salons.flatMap(salon => salon.sessions);
 
     expect(sessions).toContainEqual(
@@ -97,13 +100,13 @@ describe('buildSampleCity', () => {
     );
   });
 
-  it('includes every event type', () => {
+  test('includes every event type', () => {
     const types = new Set(city.events.map(event => event.type));
 
     expect(types).toEqual(new Set(zEventType.options));
   });
 
-  it('publishes every notice by the start of today in city time', () => {
+  test('publishes every notice by the start of today in city time', () => {
     const timestamps = city.notices.map(notice =>
       Date.parse(notice.publishedAt),
     );
@@ -111,7 +114,7 @@ describe('buildSampleCity', () => {
     expect(Math.max(...timestamps)).toBe(Date.parse(`${TODAY}T00:00+09:00`));
   });
 
-  it.each([0, 1.5])('rejects scale %d', scale => {
+  test.each([0, 1.5])('rejects scale %d', scale => {
     expect(() => buildSampleCity(TODAY, scale)).toThrow(
       `invalid scale ${scale}`,
     );

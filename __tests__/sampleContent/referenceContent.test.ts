@@ -10,7 +10,7 @@ import {
 } from '../../src/api/generated/zod.gen';
 
 describe('reference content', () => {
-  it.each([
+  test.each([
     ['wards', wards, zGetFeedWardsResponse],
     ['vaccines', vaccines, zGetFeedVaccinesResponse],
     ['checkups', checkups, zGetFeedCheckupsResponse],
@@ -23,7 +23,7 @@ describe('reference content', () => {
     expect(schema.parse(content)).toEqual(content);
   });
 
-  it('keeps recAgeDays between minAgeDays and maxAgeDays', () => {
+  test('keeps recAgeDays between minAgeDays and maxAgeDays', () => {
     const { items } = zGetFeedVaccinesResponse.parse(vaccines);
 
     const invalidDoses = items
@@ -36,7 +36,7 @@ describe('reference content', () => {
     expect(invalidDoses).toEqual([]);
   });
 
-  it('has ascending percentiles in every growth row', () => {
+  test('has ascending percentiles in every growth row', () => {
     for (const {
       p3,
       p10,

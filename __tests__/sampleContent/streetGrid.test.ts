@@ -46,7 +46,7 @@ function sortIds(ids: number[]): number[] {
 }
 
 describe('street grid', () => {
-  it.each([1, 10])('passes near every place at scale %d', scale => {
+  test.each([1, 10])('passes near every place at scale %d', scale => {
     const { events, salons, facilities } = buildSampleCity(TODAY, scale);
 
     const distantPlaces = [...events, ...salons, ...facilities].filter(
@@ -60,7 +60,7 @@ describe('street grid', () => {
 describe('SAMPLE_USER_LOCATION', () => {
   const { salons, facilities } = buildSampleCity(TODAY);
 
-  it('is near a nursing room', () => {
+  test('is near a nursing room', () => {
     const amenities = facilities
       .filter(isNearUser)
       .flatMap(facility => facility.amenities);
@@ -68,7 +68,7 @@ describe('SAMPLE_USER_LOCATION', () => {
     expect(amenities).toContain('nursing');
   });
 
-  it('is near a salon', () => {
+  test('is near a salon', () => {
     expect(salons.some(isNearUser)).toBe(true);
   });
 });
@@ -77,15 +77,15 @@ describe('buildStreetGridOsm', () => {
   const xml = buildStreetGridOsm();
   const nodeIds = extractIds(xml, /<node id="(\d+)"/g);
 
-  it('has one node per crossing', () => {
+  test('has one node per crossing', () => {
     expect(new Set(nodeIds).size).toBe(GRID_COLUMNS.length * GRID_ROWS.length);
   });
 
-  it('orders nodes by id', () => {
+  test('orders nodes by id', () => {
     expect(nodeIds).toEqual(sortIds(nodeIds));
   });
 
-  it('shares each node between two ways', () => {
+  test('shares each node between two ways', () => {
     const referencedIds = extractIds(xml, /<nd ref="(\d+)"/g);
 
     expect(sortIds(referencedIds)).toEqual(nodeIds.flatMap(id => [id, id]));
