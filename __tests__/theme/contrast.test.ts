@@ -41,13 +41,13 @@ test('black on white has a contrast of 21', () => {
 describe.each([LIGHT_THEME, DARK_THEME])(
   '$colorScheme theme',
   ({ backgroundGradient, colors, colorScheme, tones }) => {
-    test('every text colour is readable on every ground', () => {
+    test('every text colour is readable on every background', () => {
       expect(
         findLowContrastPairs(
           [colors.text, colors.textSecondary, colors.primary, colors.error],
           [
             colors.surface,
-            colors.ground,
+            colors.background,
             colors.track,
             ...backgroundGradient.colors,
           ],

@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '../../src/types/common';
 
-export interface Emitter<Value> {
+interface Emitter<Value> {
   addListener(listener: (value: Value) => void): Unsubscribe;
   emitValue(value: Value): void;
 }

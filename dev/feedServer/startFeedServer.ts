@@ -34,9 +34,9 @@ const FAULT_HANDLERS = {
   notModified: response => response.writeHead(304).end(),
 } satisfies Record<string, (response: ServerResponse) => unknown>;
 
-export type FeedFault = keyof typeof FAULT_HANDLERS;
+type FeedFault = keyof typeof FAULT_HANDLERS;
 
-export interface RecordedRequest {
+interface RecordedRequest {
   method: string;
   url: string;
   headers: IncomingHttpHeaders;

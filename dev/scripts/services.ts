@@ -9,7 +9,7 @@ import type { Environment } from './serverScripts';
 const START_TIMEOUT_MS = 180_000;
 const POLL_INTERVAL_MS = 200;
 
-export interface Service {
+interface Service {
   name: string;
   command: string;
   cwd?: string;
@@ -18,7 +18,7 @@ export interface Service {
   readyUrl: string;
 }
 
-export interface RunningServices {
+interface RunningServices {
   /** Resolves when all have exited: to false if one of them failed. */
   completion: Promise<boolean>;
   stopServices(): Promise<void>;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
@@ -21,7 +21,6 @@ const INDICATOR_ICONS = {
 interface OptionRowProps {
   role: 'checkbox' | 'radio';
   label: string;
-  description?: string;
   isChecked: boolean;
   onPress: () => void;
 }
@@ -29,7 +28,6 @@ interface OptionRowProps {
 export function OptionRow({
   role,
   label,
-  description,
   isChecked,
   onPress,
 }: OptionRowProps): ReactElement {
@@ -41,14 +39,9 @@ export function OptionRow({
       onPress={onPress}
       style={styles.row}
     >
-      <View style={styles.texts}>
-        <AppText variant={isChecked ? 'bodyBold' : 'body'}>{label}</AppText>
-        {description ? (
-          <AppText variant="caption" color="textSecondary">
-            {description}
-          </AppText>
-        ) : null}
-      </View>
+      <AppText variant={isChecked ? 'bodyBold' : 'body'} style={styles.label}>
+        {label}
+      </AppText>
       <Icon
         name={INDICATOR_ICONS[role][isChecked ? 'checked' : 'unchecked']}
         size={24}
@@ -66,5 +59,5 @@ const styles = StyleSheet.create({
     minHeight: 48,
     paddingVertical: SPACING.sm,
   },
-  texts: { flex: 1 },
+  label: { flex: 1 },
 });

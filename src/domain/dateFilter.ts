@@ -11,7 +11,7 @@ export const DATE_PRESETS = [
   'allDates',
 ] as const;
 
-export type DatePreset = (typeof DATE_PRESETS)[number];
+type DatePreset = (typeof DATE_PRESETS)[number];
 
 /** A preset moves with the current date; a range is fixed. */
 export type DateFilter = DatePreset | DateRange;

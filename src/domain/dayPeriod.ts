@@ -1,6 +1,6 @@
 import type { Timestamp } from '../types/common';
 
-export type DayPeriod = 'morning' | 'afternoon' | 'evening';
+type DayPeriod = 'morning' | 'afternoon' | 'evening';
 
 /** Uses the phone's time zone. */
 export function getDayPeriod(now: Timestamp): DayPeriod {

@@ -4,7 +4,7 @@ import { createSearch } from './search';
 export const MAX_ENTRY_TEXT_LENGTH = 1000;
 export const MAX_ENTRY_PHOTO_COUNT = 4;
 
-export interface EntryFilters {
+interface EntryFilters {
   keyword: string;
   /** Null keeps every type. */
   type: DiaryEntryType | null;

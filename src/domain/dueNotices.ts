@@ -21,7 +21,7 @@ export type DueNotice = { child: Child } & (
 );
 
 /** The unrecorded routine doses that are too old to be a notice, and the children who lack them. */
-export interface OlderDoses {
+interface OlderDoses {
   doseCount: number;
   children: Child[];
 }

@@ -22,7 +22,7 @@ export interface Measurement {
   value: number;
 }
 
-export interface GrowthReference {
+interface GrowthReference {
   /** From the widest, which is the 3rd to 97th percentile, to the narrowest. */
   bands: Band[];
   median: Point[];

@@ -25,7 +25,7 @@ interface ReminderItem extends InboxFields {
   group: ReminderGroup;
 }
 
-export interface CancellationItem extends InboxFields, CancelledSession {
+interface CancellationItem extends InboxFields, CancelledSession {
   kind: 'cancellation';
 }
 

@@ -1,4 +1,4 @@
-export interface NumberRange {
+interface NumberRange {
   min: number;
   max: number;
 }
@@ -12,7 +12,7 @@ export const MEASUREMENT_RANGES = {
 
 export type MeasurementKind = keyof typeof MEASUREMENT_RANGES;
 
-export type ParsedMeasurement =
+type ParsedMeasurement =
   | { status: 'valid'; value: number | undefined }
   | { status: 'malformed' | 'tooPrecise' | 'outOfRange' };
 

@@ -18,7 +18,7 @@ interface PointProperties {
   placeIndex: number;
 }
 
-export type ClusterIndex = Supercluster<PointProperties, object>;
+type ClusterIndex = Supercluster<PointProperties, object>;
 
 /** Places that are too close to draw apart at the index's zoom. */
 export interface Cluster {

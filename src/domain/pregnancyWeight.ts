@@ -8,7 +8,7 @@ import { GESTATION_DAYS, getGestation } from './gestation';
 export type ProfileWithDueDate = ChildProfile & { dueDate: CalendarDate };
 
 /** The total gain over a pregnancy. Without `minKg`, advice is individual. */
-export interface GainGuideline {
+interface GainGuideline {
   minKg?: number;
   maxKg: number;
 }

@@ -9,7 +9,7 @@ export type Search<Item> = <Subtype extends Item>(
   keyword: string,
 ) => readonly Subtype[];
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   isMatch: boolean;
 }

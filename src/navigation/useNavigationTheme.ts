@@ -11,7 +11,7 @@ export function useNavigationTheme(): Theme {
       dark: colorScheme === 'dark',
       colors: {
         primary: colors.primary,
-        background: colors.ground,
+        background: colors.background,
         card: colors.surface,
         text: colors.text,
         border: colors.divider,

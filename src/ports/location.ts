@@ -5,7 +5,7 @@ export type PositionFailure = 'denied' | 'disabled' | 'timeout';
 export type PositionResult =
   { status: 'success'; coordinate: Coordinate } | { status: PositionFailure };
 
-export interface PositionOptions {
+interface PositionOptions {
   /** Whether Android may ask the user to switch location on. */
   canPrompt: boolean;
 }

@@ -8,9 +8,9 @@ export type Tone =
 
 export const LIGHT_COLORS = {
   surface: '#FFFFFF',
-  /** The ground of a detail screen, on which surfaces still stand out. */
-  ground: '#FFF9FB',
-  /** The trough of a segmented control or a progress ring. */
+  /** For screens without the gradient; surfaces still stand out on it. */
+  background: '#FFF9FB',
+  /** The unfilled part of a segmented control or a progress ring. */
   track: '#F5E6EC',
   divider: '#EEF0F4',
   border: '#DFDCE6',
@@ -29,7 +29,7 @@ export type Colors = typeof LIGHT_COLORS;
 
 export const DARK_COLORS: Colors = {
   surface: '#262233',
-  ground: '#1A1623',
+  background: '#1A1623',
   track: '#37324A',
   divider: '#37324A',
   border: '#4A4462',

@@ -27,7 +27,8 @@ export const MARKER_COLORS = {
   layers: LAYER_COLORS.light,
   withoutLayer: LIGHT_TONES.neutral.foreground,
   cluster: LIGHT_TONES.primary.foreground,
-  rim: '#FFFFFF',
+  /** A marker's border, icon and count. */
+  onMarker: '#FFFFFF',
   origin: '#3F66DB',
   originHalo: 'rgba(63, 102, 219, 0.22)',
 };

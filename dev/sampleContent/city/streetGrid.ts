@@ -2,13 +2,13 @@ import type { Coordinate } from '../../../src/types/feed';
 import { toCoordinate } from './gridProjection';
 import { buildRange } from './sequences';
 
-export interface Street {
+interface Street {
   from: Coordinate;
   to: Coordinate;
   isAvenue: boolean;
 }
 
-export interface StreetGrid {
+interface StreetGrid {
   streets: Street[];
   river: { path: Coordinate[]; widthMeters: number };
   /** One polygon per park. */
@@ -16,7 +16,7 @@ export interface StreetGrid {
 }
 
 /** The edges of a rectangle, as grid columns and rows. */
-export interface GridBounds {
+interface GridBounds {
   west: number;
   east: number;
   south: number;

@@ -11,7 +11,7 @@ import { buildSampleVaccinations } from './sampleVaccinations';
 
 export const SCENARIOS = ['family', 'pregnancy', 'large'] as const;
 
-export type Scenario = (typeof SCENARIOS)[number];
+type Scenario = (typeof SCENARIOS)[number];
 
 const LARGE_ENTRY_COUNT = 6000;
 

@@ -91,7 +91,7 @@ export function buildSampleEntries(
   );
 }
 
-function getMedian(
+function getMedianMeasurement(
   { birthDate, sex = 'female' }: Child,
   measure: Measure,
   ageDays: number,
@@ -126,8 +126,8 @@ export function generateDiaryEntries(
       template.photoCount = getCyclicItem([1, 2, 1, 3], index / PHOTO_INTERVAL);
     }
     if (index % MEASUREMENT_INTERVAL === 0) {
-      template.heightCm = getMedian(child, 'height', ageDays);
-      template.weightKg = getMedian(child, 'weight', ageDays);
+      template.heightCm = getMedianMeasurement(child, 'height', ageDays);
+      template.weightKg = getMedianMeasurement(child, 'weight', ageDays);
     }
     return buildEntry(child, index, template, language);
   });

@@ -11,8 +11,8 @@ import { Button } from '../Button';
 interface DatePickerModalProps {
   title: string;
   initialDate: CalendarDate;
-  minimumDate?: CalendarDate;
-  maximumDate?: CalendarDate;
+  minimumDate: CalendarDate;
+  maximumDate: CalendarDate;
   onChange: (date: CalendarDate) => void;
   onClose: () => void;
 }

@@ -38,7 +38,7 @@ export function DetailScreen({
 }: DetailScreenProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const ground = { backgroundColor: colors.ground };
+  const backgroundStyle = { backgroundColor: colors.background };
   const [scrollY] = useState(() => new Animated.Value(0));
   // The header turns opaque before the text scrolls under the status bar.
   const headerOpacity = scrollY.interpolate({
@@ -48,10 +48,14 @@ export function DetailScreen({
   });
 
   return (
-    <View style={[styles.screen, ground]}>
+    <View style={[styles.screen, backgroundStyle]}>
       <View style={[styles.header, { paddingTop: insets.top + SPACING.sm }]}>
         <Animated.View
-          style={[styles.headerGround, ground, { opacity: headerOpacity }]}
+          style={[
+            styles.headerBackground,
+            backgroundStyle,
+            { opacity: headerOpacity },
+          ]}
         />
         <BackButton />
         <View style={styles.headerControls}>{headerControls}</View>
@@ -65,7 +69,7 @@ export function DetailScreen({
         )}
       >
         <Cover art={art} height={COVER_HEIGHT + insets.top} />
-        <View style={[styles.sheet, ground]}>
+        <View style={[styles.sheet, backgroundStyle]}>
           <BadgeRow>{badges}</BadgeRow>
           <AppText role="heading" variant="title">
             {title}
@@ -92,7 +96,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
     paddingBottom: SPACING.sm,
   },
-  headerGround: { position: 'absolute', inset: 0, boxShadow: SHADOWS.card },
+  headerBackground: { position: 'absolute', inset: 0, boxShadow: SHADOWS.card },
   headerControls: { flexDirection: 'row', gap: SPACING.sm },
   sheet: {
     gap: SPACING.md,

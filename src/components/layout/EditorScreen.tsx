@@ -21,8 +21,8 @@ interface EditorScreenProps {
   saveLabel?: string;
   /** A second way to save, above the Save button. */
   secondaryAction?: Action;
-  /** Holds Save back while the draft is incomplete, as during a photo import. */
-  isWaiting?: boolean;
+  /** Disables Save, because the draft does not have the photos yet. */
+  isImportingPhotos?: boolean;
 }
 
 export function EditorScreen({
@@ -31,7 +31,7 @@ export function EditorScreen({
   children,
   saveLabel,
   secondaryAction,
-  isWaiting = false,
+  isImportingPhotos = false,
 }: EditorScreenProps): ReactElement {
   const { t } = useTranslation();
   return (
@@ -52,7 +52,7 @@ export function EditorScreen({
           )}
           <Button
             label={saveLabel ?? t('common.save')}
-            isBusy={editor.isBusy || isWaiting}
+            isBusy={editor.isBusy || isImportingPhotos}
             onPress={editor.saveForm}
           />
         </>

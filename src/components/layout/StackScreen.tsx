@@ -15,8 +15,6 @@ interface StackScreenProps {
   children: ReactNode;
   /** Shows a close button in place of the back arrow. */
   isEditor?: boolean;
-  /** An icon button at the end of the header. */
-  headerControl?: ReactNode;
   /** Stays above the keyboard. */
   footer?: ReactNode;
 }
@@ -25,7 +23,6 @@ export function StackScreen({
   title,
   children,
   isEditor,
-  headerControl,
   footer,
 }: StackScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -48,7 +45,7 @@ export function StackScreen({
           >
             {title}
           </AppText>
-          <View style={styles.headerControl}>{headerControl}</View>
+          <View style={styles.spacer} />
         </View>
         {children}
         <Footer>{footer}</Footer>
@@ -67,5 +64,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   title: { flex: 1, textAlign: 'center' },
-  headerControl: { minWidth: MIN_TOUCH_SIZE },
+  // As wide as the back button, so that the title is centred.
+  spacer: { minWidth: MIN_TOUCH_SIZE },
 });

@@ -20,7 +20,7 @@ export const SKIP_REASONS = [
   'unreadableOnPhone',
 ] as const;
 
-export type SkipReason = (typeof SKIP_REASONS)[number];
+type SkipReason = (typeof SKIP_REASONS)[number];
 
 export interface RecordPlan {
   /** Profiles come first, so that every prefix is a valid family. */

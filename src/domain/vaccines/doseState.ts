@@ -9,7 +9,7 @@ import {
 
 export type DoseState = 'upcoming' | 'due' | 'overdue' | 'done';
 
-export type DoseAges = Pick<Dose, 'minAgeDays' | 'recAgeDays' | 'maxAgeDays'>;
+type DoseAges = Pick<Dose, 'minAgeDays' | 'recAgeDays' | 'maxAgeDays'>;
 
 /** A dose's three ages as one child's dates; all are inclusive. */
 export interface DoseWindow {

@@ -54,7 +54,7 @@ export interface ScheduledVaccine {
 }
 
 /** `records` and `exemptions` may include those of other children. */
-export interface ScheduleInput {
+interface ScheduleInput {
   child: Pick<Child, 'id' | 'birthDate'>;
   vaccines: readonly Vaccine[];
   records: readonly VaccinationRecord[];

@@ -48,7 +48,7 @@ export function PlaceMarker({
         <Icon
           name={getLayerIcon(layer)}
           size={isSelected ? 28 : 18}
-          color={MARKER_COLORS.rim}
+          color={MARKER_COLORS.onMarker}
         />
       </Circle>
       {placeCount > 1 && (
@@ -88,7 +88,7 @@ export function LocationMarker(): ReactElement {
 export function StartMarker(): ReactElement {
   return (
     <Circle size={36} color={MARKER_COLORS.origin}>
-      <Icon name="flag-variant" size={18} color={MARKER_COLORS.rim} />
+      <Icon name="flag-variant" size={18} color={MARKER_COLORS.onMarker} />
     </Circle>
   );
 }
@@ -100,11 +100,11 @@ const styles = StyleSheet.create({
     // Widens the touch target, and keeps the shadow inside Android's marker bitmap.
     margin: 6,
     borderWidth: 3,
-    borderColor: MARKER_COLORS.rim,
+    borderColor: MARKER_COLORS.onMarker,
     borderRadius: RADIUS.full,
     boxShadow: SHADOWS.floating,
   },
-  count: { color: MARKER_COLORS.rim },
+  count: { color: MARKER_COLORS.onMarker },
   countBadge: {
     position: 'absolute',
     top: 0,
@@ -114,7 +114,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 3,
     borderWidth: 1,
     borderRadius: RADIUS.full,
-    backgroundColor: MARKER_COLORS.rim,
+    backgroundColor: MARKER_COLORS.onMarker,
   },
   halo: {
     padding: 6,

@@ -72,7 +72,7 @@ export function ChildEditorScreen({
     <EditorScreen
       title={t(child ? 'profiles.edit' : 'profiles.add.child')}
       editor={editor}
-      isWaiting={photoImport.isImporting}
+      isImportingPhotos={photoImport.isImporting}
     >
       {/* Adding the newborn here would leave the pregnancy running. */}
       {!child && isBirthPossible && <BirthRow />}

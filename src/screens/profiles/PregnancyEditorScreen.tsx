@@ -70,7 +70,7 @@ export function PregnancyEditorScreen(): ReactElement {
     <EditorScreen
       title={t(pregnancy ? 'profiles.edit' : 'profiles.add.pregnancy')}
       editor={editor}
-      isWaiting={photoImport.isImporting}
+      isImportingPhotos={photoImport.isImporting}
     >
       <ProfilePhotoField
         kind="pregnancy"

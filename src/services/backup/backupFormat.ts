@@ -34,7 +34,7 @@ const manifestSchema = z.object({
   unreadableRecords: z.record(z.string(), z.string()),
 });
 
-export type Manifest = z.infer<typeof manifestSchema>;
+type Manifest = z.infer<typeof manifestSchema>;
 
 export type RefusalReason =
   'damaged' | 'foreign' | 'newerVersion' | 'tooLarge' | 'unsafePath';

@@ -6,12 +6,12 @@ import type { PlaceReference } from '../../types/map';
 import { locationChanged } from './deviceSlice';
 import { mapLayersChanged } from './filtersSlice';
 
-export type RouteOrigin =
+type RouteOrigin =
   | { status: 'locating'; requestId: string }
   | { status: 'missing'; reason: PositionFailure }
   | { status: 'located' | 'picked'; coordinate: Coordinate };
 
-export interface MapSelection extends PlaceReference {
+interface MapSelection extends PlaceReference {
   /** A tapped marker is on screen already, so the map keeps its zoom. */
   isFromMarker?: boolean;
 }

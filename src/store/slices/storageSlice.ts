@@ -2,7 +2,7 @@ import { createSlice } from '@reduxjs/toolkit';
 
 import { recordsLoaded } from './recordsSlice';
 
-export type StorageStatus =
+type StorageStatus =
   'loading' | 'ready' | 'recordsUnreadable' | 'preferencesUnreadable';
 
 interface StorageState {

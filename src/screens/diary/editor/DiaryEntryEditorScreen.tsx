@@ -96,7 +96,7 @@ export function DiaryEntryEditorScreen({
           : t('diary.editor.newTitle', { name: child.name })
       }
       editor={editor}
-      isWaiting={photoImport.isImporting}
+      isImportingPhotos={photoImport.isImporting}
     >
       <SegmentedControl
         role="radio"
