@@ -15,7 +15,8 @@ import type { Scene, SceneContext } from './scene';
 /** A morning in the city, when salons are open. */
 const SCENE_TIME = '10:15';
 const ACTION_TIMEOUT_MS = 45_000;
-const QUIET_PERIOD_MS = 250;
+const IDLE_PERIOD_MS = 250;
+const POLL_INTERVAL_MS = 50;
 
 export const SCENE_CONTEXT_OPTIONS = {
   viewport: { width: 390, height: 844 },
@@ -29,7 +30,7 @@ const FEED_HANDLERS = {
   empty: (route: Route) => route.fulfill({ json: { items: [] } }),
 };
 
-/** Returns a function that waits until `page` has had no request for a moment. */
+/** Returns a function that waits until `page` has had no request for `IDLE_PERIOD_MS`. */
 function watchRequests(
   page: Page,
   ignoredPaths: string[],
@@ -52,7 +53,7 @@ function watchRequests(
         'new Promise(resolve => requestIdleCallback(resolve, { timeout: 1000 }))',
       );
       wasIdle = pendingRequests.size === 0;
-      await page.waitForTimeout(wasIdle ? QUIET_PERIOD_MS : 50);
+      await page.waitForTimeout(wasIdle ? IDLE_PERIOD_MS : POLL_INTERVAL_MS);
     }
   };
 }

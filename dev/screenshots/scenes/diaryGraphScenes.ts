@@ -4,10 +4,13 @@ import { buildSampleProfiles } from '../../sampleContent/families/sampleProfiles
 import type { Scene, SceneContext } from '../scene';
 import { fillField, openDiary, openNewChildDiary } from './diarySceneSteps';
 import { buildListStateScenes } from './listStateScenes';
-import { buildScene, pressButton, scrollBy } from './sceneSteps';
-
-const FAMILY = { scenario: 'family' } as const;
-const PREGNANCY = { scenario: 'pregnancy' } as const;
+import {
+  buildScene,
+  FAMILY_QUERY,
+  PREGNANCY_QUERY,
+  pressButton,
+  scrollBy,
+} from './sceneSteps';
 
 async function openGrowth(context: SceneContext): Promise<void> {
   await openDiary(context);
@@ -28,10 +31,13 @@ async function addChildWeight(
 
 export const DIARY_GRAPH_SCENES: Scene[] = [
   ...buildListStateScenes('diary-growth', 'growth-percentiles', openGrowth),
-  buildScene('diary-growth-scrolled', FAMILY, [openGrowth, scrollBy(2000)]),
+  buildScene('diary-growth-scrolled', FAMILY_QUERY, [
+    openGrowth,
+    scrollBy(2000),
+  ]),
   {
     name: 'diary-growth-preschooler',
-    query: FAMILY,
+    query: FAMILY_QUERY,
     async prepareScreen(context) {
       const { language, pressControl, t, today } = context;
       const { preschooler } = buildSampleProfiles(today, language);
@@ -59,9 +65,12 @@ export const DIARY_GRAPH_SCENES: Scene[] = [
       await context.scrollContent(200);
     },
   },
-  buildScene('diary-pregnancy', PREGNANCY, [openDiary]),
-  buildScene('diary-pregnancy-scrolled', PREGNANCY, [openDiary, scrollBy(460)]),
-  buildScene('diary-pregnancy-editor', PREGNANCY, [
+  buildScene('diary-pregnancy', PREGNANCY_QUERY, [openDiary]),
+  buildScene('diary-pregnancy-scrolled', PREGNANCY_QUERY, [
+    openDiary,
+    scrollBy(460),
+  ]),
+  buildScene('diary-pregnancy-editor', PREGNANCY_QUERY, [
     openDiary,
     pressButton(() => '57.9 kg'),
   ]),
@@ -77,7 +86,7 @@ export const DIARY_GRAPH_SCENES: Scene[] = [
   },
   {
     name: 'diary-pregnancy-converted',
-    query: PREGNANCY,
+    query: PREGNANCY_QUERY,
     async prepareScreen(context) {
       const { language, pickDate, pressControl, t, today } = context;
       const { pregnancy } = buildSampleProfiles(today, language);

@@ -2,9 +2,15 @@ import type { Language } from '../../../src/types/common';
 import type { DiaryEntryType } from '../../../src/types/records';
 import type { Scene } from '../scene';
 import { fillField, openDiary, openNewChildDiary } from './diarySceneSteps';
-import { buildScene, pressButton, scrollBy, type Step } from './sceneSteps';
-
-const FAMILY = { scenario: 'family' } as const;
+import {
+  buildScene,
+  FAMILY_QUERY,
+  pressButton,
+  pressSave,
+  scrollBy,
+  skipFirstLaunch,
+  type Step,
+} from './sceneSteps';
 
 function searchDiary(keywords: Record<Language, string>): Step {
   return async ({ language, page, pressControl, t }) => {
@@ -18,33 +24,32 @@ function openNewestEntry(type: DiaryEntryType): Step {
 }
 
 const openNewEntry = pressButton(t => t('diary.addEntry'));
-const pressSave = pressButton(t => t('common.save'));
 
 export const DIARY_SCENES: Scene[] = [
-  buildScene('diary-timeline', FAMILY, [openDiary]),
-  buildScene('diary-timeline-scrolled', FAMILY, [openDiary, scrollBy(540)]),
+  buildScene('diary-timeline', FAMILY_QUERY, [openDiary]),
+  buildScene('diary-timeline-scrolled', FAMILY_QUERY, [
+    openDiary,
+    scrollBy(540),
+  ]),
   buildScene('diary-timeline-large', { scenario: 'large' }, [openDiary]),
   buildScene('diary-timeline-empty', {}, [
     context => openNewChildDiary(context, 2),
   ]),
-  buildScene('diary-no-profile', {}, [
-    pressButton(t => t('launch.skip')),
-    openDiary,
-  ]),
-  buildScene('diary-search', FAMILY, [
+  buildScene('diary-no-profile', {}, [skipFirstLaunch, openDiary]),
+  buildScene('diary-search', FAMILY_QUERY, [
     openDiary,
     searchDiary({ en: 'first', ja: 'はじめて' }),
   ]),
-  buildScene('diary-search-no-match', FAMILY, [
+  buildScene('diary-search-no-match', FAMILY_QUERY, [
     openDiary,
     searchDiary({ en: 'zebra', ja: 'しまうま' }),
   ]),
-  buildScene('diary-photo-viewer', FAMILY, [
+  buildScene('diary-photo-viewer', FAMILY_QUERY, [
     openDiary,
     pressButton(t => t('diary.photos.open', { photoNumber: 2, photoCount: 2 })),
   ]),
-  buildScene('diary-editor-new', FAMILY, [openDiary, openNewEntry]),
-  buildScene('diary-editor-milestone', FAMILY, [
+  buildScene('diary-editor-new', FAMILY_QUERY, [openDiary, openNewEntry]),
+  buildScene('diary-editor-milestone', FAMILY_QUERY, [
     openDiary,
     openNewEntry,
     ({ pressControl, t }) => pressControl('radio', t('diary.types.milestone')),
@@ -52,11 +57,11 @@ export const DIARY_SCENES: Scene[] = [
     ({ pressControl, t }) =>
       pressControl('checkbox', t('diary.milestones.laughed')),
   ]),
-  buildScene('diary-editor-illness', FAMILY, [
+  buildScene('diary-editor-illness', FAMILY_QUERY, [
     openDiary,
     openNewestEntry('illness'),
   ]),
-  buildScene('diary-editor-errors', { ...FAMILY, deny: 'camera' }, [
+  buildScene('diary-editor-errors', { ...FAMILY_QUERY, deny: 'camera' }, [
     openDiary,
     openNewEntry,
     pressButton(t => t('common.photoSources.camera')),
@@ -64,12 +69,12 @@ export const DIARY_SCENES: Scene[] = [
     pressSave,
     scrollBy(1000),
   ]),
-  buildScene('diary-editor-save-failed', { ...FAMILY, fail: 'recordWrites' }, [
-    openDiary,
-    openNewestEntry('milestone'),
-    pressSave,
-  ]),
-  buildScene('diary-editor-delete', FAMILY, [
+  buildScene(
+    'diary-editor-save-failed',
+    { ...FAMILY_QUERY, fail: 'recordWrites' },
+    [openDiary, openNewestEntry('milestone'), pressSave],
+  ),
+  buildScene('diary-editor-delete', FAMILY_QUERY, [
     openDiary,
     openNewestEntry('milestone'),
     pressButton(t => t('diary.editor.delete.action')),

@@ -2,8 +2,7 @@ import { addDays } from '../../../src/domain/calendarDate';
 import type { Scene, SceneContext } from '../scene';
 import { openCitySection, pickCalendarDate } from './cityActions';
 import { buildListStateScenes } from './listStateScenes';
-
-const query = { scenario: 'family' } as const;
+import { FAMILY_QUERY } from './sceneSteps';
 
 function openEvents(context: SceneContext): Promise<void> {
   return openCitySection(context, 'events');
@@ -36,11 +35,19 @@ async function addEventToCalendar(context: SceneContext): Promise<void> {
 
 export const EVENT_SCENES: Scene[] = [
   ...buildListStateScenes('events', 'events', openEvents),
-  { name: 'events-ongoing', query, prepareScreen: expandOngoingGroup },
-  { name: 'events-dates-sheet', query, prepareScreen: openDatesSheet },
+  {
+    name: 'events-ongoing',
+    query: FAMILY_QUERY,
+    prepareScreen: expandOngoingGroup,
+  },
+  {
+    name: 'events-dates-sheet',
+    query: FAMILY_QUERY,
+    prepareScreen: openDatesSheet,
+  },
   {
     name: 'events-custom-range',
-    query,
+    query: FAMILY_QUERY,
     async prepareScreen(context) {
       await openDatesSheet(context);
       await pickCalendarDate(context, addDays(context.today, 3));
@@ -50,7 +57,7 @@ export const EVENT_SCENES: Scene[] = [
   },
   {
     name: 'events-no-match',
-    query,
+    query: FAMILY_QUERY,
     async prepareScreen(context) {
       await openEvents(context);
       await context.page.getByRole('searchbox').fill('zeppelin');
@@ -58,7 +65,7 @@ export const EVENT_SCENES: Scene[] = [
   },
   {
     name: 'events-other-dates',
-    query,
+    query: FAMILY_QUERY,
     async prepareScreen(context) {
       const { page, pressControl, t } = context;
       await openDatesSheet(context);
@@ -67,10 +74,10 @@ export const EVENT_SCENES: Scene[] = [
       await page.getByRole('searchbox').fill('massage');
     },
   },
-  { name: 'events-calendar', query, prepareScreen: openCalendar },
+  { name: 'events-calendar', query: FAMILY_QUERY, prepareScreen: openCalendar },
   {
     name: 'events-calendar-empty-day',
-    query,
+    query: FAMILY_QUERY,
     async prepareScreen(context) {
       const { pressControl, t } = context;
       await openCalendar(context);
@@ -79,20 +86,28 @@ export const EVENT_SCENES: Scene[] = [
       await pressControl('button', t('common.done'));
     },
   },
-  { name: 'events-detail', query, prepareScreen: openBookableEvent },
+  {
+    name: 'events-detail',
+    query: FAMILY_QUERY,
+    prepareScreen: openBookableEvent,
+  },
   {
     name: 'events-detail-all-day',
-    query,
+    query: FAMILY_QUERY,
     async prepareScreen(context) {
       await expandOngoingGroup(context);
       await context.pressControl('button', context.t('events.until'));
       await context.scrollContent(2000);
     },
   },
-  { name: 'events-detail-added', query, prepareScreen: addEventToCalendar },
+  {
+    name: 'events-detail-added',
+    query: FAMILY_QUERY,
+    prepareScreen: addEventToCalendar,
+  },
   {
     name: 'events-detail-calendar-denied',
-    query: { ...query, deny: 'calendar' },
+    query: { ...FAMILY_QUERY, deny: 'calendar' },
     prepareScreen: addEventToCalendar,
   },
 ];

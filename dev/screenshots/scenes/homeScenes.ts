@@ -1,20 +1,22 @@
 import { addDays } from '../../../src/domain/calendarDate';
 import { DATASETS } from '../../../src/types/feed';
 import type { Scene } from '../scene';
+import {
+  buildScene,
+  FAMILY_QUERY,
+  PREGNANCY_QUERY,
+  skipFirstLaunch,
+} from './sceneSteps';
 
 export const HOME_SCENES: Scene[] = [
-  { name: 'home-family', query: { scenario: 'family' } },
+  { name: 'home-family', query: FAMILY_QUERY },
   {
     name: 'home-family-scrolled',
-    query: { scenario: 'family' },
+    query: FAMILY_QUERY,
     prepareScreen: ({ scrollContent }) => scrollContent(3000),
   },
-  { name: 'home-pregnancy', query: { scenario: 'pregnancy' } },
-  {
-    name: 'home-no-profile',
-    prepareScreen: ({ pressControl, t }) =>
-      pressControl('button', t('launch.skip')),
-  },
+  { name: 'home-pregnancy', query: PREGNANCY_QUERY },
+  buildScene('home-no-profile', {}, [skipFirstLaunch]),
   {
     name: 'home-long-name-past-due-date',
     async prepareScreen({ page, pickDate, pressControl, t, today }) {
@@ -28,16 +30,16 @@ export const HOME_SCENES: Scene[] = [
   },
   {
     name: 'home-loading',
-    query: { scenario: 'family' },
+    query: FAMILY_QUERY,
     feed: Object.fromEntries(DATASETS.map(dataset => [dataset, 'loading'])),
   },
   {
     name: 'home-offline',
-    query: { scenario: 'family' },
+    query: FAMILY_QUERY,
     prepareScreen: ({ reloadPreview }) => reloadPreview({ network: 'offline' }),
   },
   {
     name: 'home-offline-no-cache',
-    query: { scenario: 'family', network: 'offline' },
+    query: { ...FAMILY_QUERY, network: 'offline' },
   },
 ];

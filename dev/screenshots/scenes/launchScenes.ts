@@ -1,4 +1,5 @@
 import type { Scene, SceneContext } from '../scene';
+import { FAMILY_QUERY } from './sceneSteps';
 
 function openWardSheet({ pressControl, t }: SceneContext): Promise<void> {
   return pressControl('button', t('launch.yourWard'));
@@ -16,6 +17,6 @@ export const LAUNCH_SCENES: Scene[] = [
   { name: 'launch-preferences-unreadable', query: { fail: 'preferenceReads' } },
   {
     name: 'launch-render-error',
-    query: { scenario: 'family', network: 'offline', fail: 'damagedCache' },
+    query: { ...FAMILY_QUERY, network: 'offline', fail: 'damagedCache' },
   },
 ];

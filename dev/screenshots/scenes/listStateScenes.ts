@@ -1,5 +1,6 @@
 import type { Dataset } from '../../../src/types/feed';
 import type { Scene, SceneContext } from '../scene';
+import { FAMILY_QUERY } from './sceneSteps';
 
 /** Builds the scenes of the states that every list of `dataset` has. */
 export function buildListStateScenes(
@@ -7,18 +8,21 @@ export function buildListStateScenes(
   dataset: Dataset,
   openList: (context: SceneContext) => Promise<void>,
 ): Scene[] {
-  const query = { scenario: 'family' } as const;
   return [
-    { name: `${namePrefix}-list`, query, prepareScreen: openList },
+    {
+      name: `${namePrefix}-list`,
+      query: FAMILY_QUERY,
+      prepareScreen: openList,
+    },
     ...(['loading', 'empty', 'error'] as const).map(state => ({
       name: `${namePrefix}-${state}`,
-      query,
+      query: FAMILY_QUERY,
       feed: { [dataset]: state },
       prepareScreen: openList,
     })),
     {
       name: `${namePrefix}-offline`,
-      query,
+      query: FAMILY_QUERY,
       async prepareScreen(context) {
         await context.reloadPreview({ network: 'offline' });
         await openList(context);
@@ -26,7 +30,7 @@ export function buildListStateScenes(
     },
     {
       name: `${namePrefix}-offline-no-cache`,
-      query: { ...query, network: 'offline' },
+      query: { ...FAMILY_QUERY, network: 'offline' },
       prepareScreen: openList,
     },
   ];

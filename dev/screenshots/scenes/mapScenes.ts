@@ -1,45 +1,22 @@
-import type { PreviewQuery } from '../../preview/previewParameters';
-import type { Scene, SceneContext } from '../scene';
+import type { Scene } from '../scene';
+import { buildScene, FAMILY_QUERY, pressButton, type Step } from './sceneSteps';
 
-type Step = (context: SceneContext) => Promise<unknown>;
-
-const query = { scenario: 'family' } as const;
-const deniedQuery = { ...query, deny: 'location' } as const;
-const noMapQuery = { ...query, map: 'none' } as const;
-
-function buildScene(
-  name: string,
-  sceneQuery: PreviewQuery,
-  steps: Step[],
-): Scene {
-  return {
-    name: `map-${name}`,
-    query: sceneQuery,
-    async prepareScreen(context) {
-      for (const runStep of steps) {
-        await runStep(context);
-      }
-    },
-  };
-}
+const DENIED_QUERY = { ...FAMILY_QUERY, deny: 'location' } as const;
+const NO_MAP_QUERY = { ...FAMILY_QUERY, map: 'none' } as const;
 
 const openMap: Step = ({ pressControl, t }) =>
   pressControl('tab', t('common.tabs.Map'));
 
-const openList: Step = ({ pressControl, t }) =>
-  pressControl('button', t('map.showList'));
+const openList = pressButton(t => t('map.showList'));
 
-const pressShortcut: Step = ({ pressControl, t }) =>
-  pressControl('button', t('map.nursingRoom.title'));
+const pressShortcut = pressButton(t => t('map.nursingRoom.title'));
 
 const pressMarker: Step = ({ pressControl }) =>
   pressControl('button', /Odori Family Centre|大通子育てひろば館/);
 
-const pressRoute: Step = ({ pressControl, t }) =>
-  pressControl('button', t('map.route.start'));
+const pressRoute = pressButton(t => t('map.route.start'));
 
-const pressLocate: Step = ({ pressControl, t }) =>
-  pressControl('button', t('map.locate.label'));
+const pressLocate = pressButton(t => t('map.locate.label'));
 
 const selectDriving: Step = ({ pressControl, t }) =>
   pressControl('radio', t('map.route.modes.driving'));
@@ -65,47 +42,47 @@ function selectResult(name: RegExp): Step {
   return ({ pressControl }) => pressControl('button', name);
 }
 
-const SELECT_EVENT = [
+const EVENT_SELECTION_STEPS = [
   openMap,
   searchPlaces('手形'),
   selectResult(/print|手形/i),
 ];
 
-const OPEN_EVENT_MAP_CARD: Step[] = [
-  ...SELECT_EVENT,
+const EVENT_MAP_CARD_STEPS: Step[] = [
+  ...EVENT_SELECTION_STEPS,
   ({ pressControl, t }) => pressControl('button', t('map.viewEvent')),
   ({ scrollContent }) => scrollContent(260),
 ];
 
 export const MAP_SCENES: Scene[] = [
-  buildScene('overview', query, [openMap]),
-  buildScene('clusters', query, [openMap, zoomOut]),
-  buildScene('list', query, [openMap, openList]),
-  buildScene('search', query, [openMap, searchPlaces('Maruyama')]),
-  buildScene('no-match', query, [openMap, searchPlaces('zeppelin')]),
-  buildScene('facility', query, [openMap, pressMarker]),
-  buildScene('salon', query, [
+  buildScene('map-overview', FAMILY_QUERY, [openMap]),
+  buildScene('map-clusters', FAMILY_QUERY, [openMap, zoomOut]),
+  buildScene('map-list', FAMILY_QUERY, [openMap, openList]),
+  buildScene('map-search', FAMILY_QUERY, [openMap, searchPlaces('Maruyama')]),
+  buildScene('map-no-match', FAMILY_QUERY, [openMap, searchPlaces('zeppelin')]),
+  buildScene('map-facility', FAMILY_QUERY, [openMap, pressMarker]),
+  buildScene('map-salon', FAMILY_QUERY, [
     openMap,
     searchPlaces('サロンどんぐり'),
     selectResult(/Donguri|どんぐり/),
   ]),
-  buildScene('event', query, SELECT_EVENT),
-  buildScene('detail-card', query, OPEN_EVENT_MAP_CARD),
-  buildScene('detail-card-offline', query, [
+  buildScene('map-event', FAMILY_QUERY, EVENT_SELECTION_STEPS),
+  buildScene('map-detail-card', FAMILY_QUERY, EVENT_MAP_CARD_STEPS),
+  buildScene('map-detail-card-offline', FAMILY_QUERY, [
     disconnectNetwork,
-    ...OPEN_EVENT_MAP_CARD,
+    ...EVENT_MAP_CARD_STEPS,
   ]),
-  buildScene('detail-card-without-key', noMapQuery, OPEN_EVENT_MAP_CARD),
-  buildScene('locate-denied', deniedQuery, [openMap, pressLocate]),
-  buildScene('route', query, [openMap, pressMarker, pressRoute]),
-  buildScene('route-refused', query, [refuseRoutes, pressShortcut]),
-  buildScene('route-denied', deniedQuery, [
+  buildScene('map-detail-card-without-key', NO_MAP_QUERY, EVENT_MAP_CARD_STEPS),
+  buildScene('map-locate-denied', DENIED_QUERY, [openMap, pressLocate]),
+  buildScene('map-route', FAMILY_QUERY, [openMap, pressMarker, pressRoute]),
+  buildScene('map-route-refused', FAMILY_QUERY, [refuseRoutes, pressShortcut]),
+  buildScene('map-route-denied', DENIED_QUERY, [
     openMap,
     searchPlaces('大通こども館'),
     selectResult(/Hall|こども館/),
     pressRoute,
   ]),
-  buildScene('route-picked-start', deniedQuery, [
+  buildScene('map-route-picked-start', DENIED_QUERY, [
     openMap,
     searchPlaces('大通こども館'),
     selectResult(/Hall|こども館/),
@@ -113,19 +90,24 @@ export const MAP_SCENES: Scene[] = [
     pickStartPoint,
     selectDriving,
   ]),
-  buildScene('nursing-room', query, [pressShortcut]),
-  buildScene('nursing-room-denied', deniedQuery, [pressShortcut]),
-  buildScene('nursing-room-offline', query, [disconnectNetwork, pressShortcut]),
-  buildScene('nursing-room-offline-denied', deniedQuery, [
+  buildScene('map-nursing-room', FAMILY_QUERY, [pressShortcut]),
+  buildScene('map-nursing-room-denied', DENIED_QUERY, [pressShortcut]),
+  buildScene('map-nursing-room-offline', FAMILY_QUERY, [
     disconnectNetwork,
     pressShortcut,
   ]),
-  buildScene('without-key', noMapQuery, [openMap]),
-  buildScene('without-key-route', noMapQuery, [pressShortcut]),
-  buildScene('offline', query, [disconnectNetwork, openMap]),
-  buildScene('offline-no-cache', { ...query, network: 'offline' }, [openMap]),
+  buildScene('map-nursing-room-offline-denied', DENIED_QUERY, [
+    disconnectNetwork,
+    pressShortcut,
+  ]),
+  buildScene('map-without-key', NO_MAP_QUERY, [openMap]),
+  buildScene('map-without-key-route', NO_MAP_QUERY, [pressShortcut]),
+  buildScene('map-offline', FAMILY_QUERY, [disconnectNetwork, openMap]),
+  buildScene('map-offline-no-cache', { ...FAMILY_QUERY, network: 'offline' }, [
+    openMap,
+  ]),
   ...(['loading', 'empty', 'error'] as const).map(state => ({
-    ...buildScene(state, query, [openMap]),
+    ...buildScene(`map-${state}`, FAMILY_QUERY, [openMap]),
     feed: { facilities: state, salons: state, events: state },
   })),
 ];

@@ -4,8 +4,7 @@ import type { Salon } from '../../../src/types/feed';
 import type { Scene, SceneContext } from '../scene';
 import { openCitySection } from './cityActions';
 import { buildListStateScenes } from './listStateScenes';
-
-const query = { scenario: 'family' } as const;
+import { FAMILY_QUERY, PREGNANCY_QUERY } from './sceneSteps';
 
 function openInbox({ pressControl, t }: SceneContext): Promise<void> {
   return pressControl('button', new RegExp(`^${t('notifications.title')}`));
@@ -66,7 +65,7 @@ export const NOTIFICATION_SCENES: Scene[] = [
   ...buildListStateScenes('notifications', 'notices', openInbox),
   {
     name: 'notifications-delivered-reminders',
-    query,
+    query: FAMILY_QUERY,
     async prepareScreen(context) {
       await advanceClock(context, 23);
       await openInbox(context);
@@ -74,7 +73,7 @@ export const NOTIFICATION_SCENES: Scene[] = [
   },
   {
     name: 'notifications-read-and-dismissed',
-    query,
+    query: FAMILY_QUERY,
     async prepareScreen(context) {
       const { pressControl, t } = context;
       await openInbox(context);
@@ -87,23 +86,23 @@ export const NOTIFICATION_SCENES: Scene[] = [
   },
   {
     name: 'notifications-denied',
-    query: { ...query, deny: 'notifications' },
+    query: { ...FAMILY_QUERY, deny: 'notifications' },
     prepareScreen: openInbox,
   },
   {
     name: 'notifications-upcoming',
-    query,
+    query: FAMILY_QUERY,
     prepareScreen: context => openSection(context, 'upcoming'),
   },
   {
     name: 'notifications-upcoming-empty',
-    query: { scenario: 'pregnancy' },
+    query: PREGNANCY_QUERY,
     feed: { events: 'empty' },
     prepareScreen: context => openSection(context, 'upcoming'),
   },
   {
     name: 'notifications-upcoming-off',
-    query,
+    query: FAMILY_QUERY,
     async prepareScreen(context) {
       const { pressControl, t } = context;
       await openSection(context, 'settings');
@@ -113,12 +112,12 @@ export const NOTIFICATION_SCENES: Scene[] = [
   },
   {
     name: 'notifications-settings',
-    query,
+    query: FAMILY_QUERY,
     prepareScreen: context => openSection(context, 'settings'),
   },
   {
     name: 'notifications-settings-notices-off',
-    query,
+    query: FAMILY_QUERY,
     async prepareScreen(context) {
       const { pressControl, t } = context;
       await openSection(context, 'settings');
@@ -127,17 +126,21 @@ export const NOTIFICATION_SCENES: Scene[] = [
   },
   {
     name: 'notifications-settings-time-sheet',
-    query,
+    query: FAMILY_QUERY,
     async prepareScreen(context) {
       const { pressControl, t } = context;
       await openSection(context, 'settings');
       await pressControl('button', t('notifications.settings.reminderTime'));
     },
   },
-  { name: 'notifications-notice', query, prepareScreen: openNotice },
+  {
+    name: 'notifications-notice',
+    query: FAMILY_QUERY,
+    prepareScreen: openNotice,
+  },
   {
     name: 'notifications-notice-withdrawn',
-    query,
+    query: FAMILY_QUERY,
     async prepareScreen(context) {
       await openNotice(context);
       await context.page.route('**/feed/notices', route =>
@@ -148,7 +151,7 @@ export const NOTIFICATION_SCENES: Scene[] = [
   },
   {
     name: 'notifications-home-notices',
-    query,
+    query: FAMILY_QUERY,
     prepareScreen: ({ page, t }) =>
       page
         .getByRole('heading', { name: t('notifications.notices.title') })

@@ -3,10 +3,15 @@ import {
   type SampleProfiles,
 } from '../../sampleContent/families/sampleProfiles';
 import type { Scene } from '../scene';
-import { buildScene, pressButton, type Step } from './sceneSteps';
-
-const FAMILY = { scenario: 'family' } as const;
-const PREGNANCY = { scenario: 'pregnancy' } as const;
+import {
+  buildScene,
+  FAMILY_QUERY,
+  PREGNANCY_QUERY,
+  pressButton,
+  pressSave,
+  skipFirstLaunch,
+  type Step,
+} from './sceneSteps';
 
 function pressProfile(key: keyof SampleProfiles): Step {
   return ({ language, pressControl, today }) =>
@@ -19,12 +24,11 @@ function openEditor(key: keyof SampleProfiles): Step[] {
 }
 
 const pressAddChild = pressButton(t => t('profiles.add.child'));
-const pressSave = pressButton(t => t('common.save'));
 
 export const PROFILE_SCENES: Scene[] = [
-  buildScene('profiles-list', FAMILY, [pressProfile('baby')]),
+  buildScene('profiles-list', FAMILY_QUERY, [pressProfile('baby')]),
   buildScene('profiles-empty', {}, [
-    pressButton(t => t('launch.skip')),
+    skipFirstLaunch,
     pressButton(t => t('home.welcome.title')),
   ]),
   buildScene('profiles-new-child', {}, [pressAddChild]),
@@ -33,21 +37,25 @@ export const PROFILE_SCENES: Scene[] = [
     pressButton(t => t('common.photoSources.camera')),
     pressSave,
   ]),
-  buildScene('profiles-save-failed', { ...FAMILY, fail: 'recordWrites' }, [
-    ...openEditor('baby'),
-    pressButton(t => t('common.photoSources.library')),
-    pressSave,
-  ]),
-  buildScene('profiles-delete-child', FAMILY, [
+  buildScene(
+    'profiles-save-failed',
+    { ...FAMILY_QUERY, fail: 'recordWrites' },
+    [
+      ...openEditor('baby'),
+      pressButton(t => t('common.photoSources.library')),
+      pressSave,
+    ],
+  ),
+  buildScene('profiles-delete-child', FAMILY_QUERY, [
     ...openEditor('baby'),
     pressButton(t => t('profiles.remove.child.action')),
   ]),
-  buildScene('profiles-pregnancy', PREGNANCY, openEditor('pregnancy')),
-  buildScene('profiles-remove-pregnancy', PREGNANCY, [
+  buildScene('profiles-pregnancy', PREGNANCY_QUERY, openEditor('pregnancy')),
+  buildScene('profiles-remove-pregnancy', PREGNANCY_QUERY, [
     ...openEditor('pregnancy'),
     pressButton(t => t('profiles.remove.pregnancy.action')),
   ]),
-  buildScene('profiles-birth', PREGNANCY, [
+  buildScene('profiles-birth', PREGNANCY_QUERY, [
     ...openEditor('pregnancy'),
     pressButton(t => t('profiles.birth.action')),
     ({ pressControl, t }) =>

@@ -3,8 +3,7 @@ import type { Salon } from '../../../src/types/feed';
 import type { Scene, SceneContext } from '../scene';
 import { openCitySection, pickCalendarDate } from './cityActions';
 import { buildListStateScenes } from './listStateScenes';
-
-const query = { scenario: 'family' } as const;
+import { FAMILY_QUERY } from './sceneSteps';
 
 function openSalons(context: SceneContext): Promise<void> {
   return openCitySection(context, 'salons');
@@ -44,14 +43,22 @@ export const SALON_SCENES: Scene[] = [
   ...buildListStateScenes('salons', 'salons', openSalons),
   {
     name: 'salons-location-denied',
-    query: { ...query, deny: 'location' },
+    query: { ...FAMILY_QUERY, deny: 'location' },
     prepareScreen: openSalons,
   },
-  { name: 'salons-cancelled', query, prepareScreen: searchCancelledSalon },
-  { name: 'salons-date-sheet', query, prepareScreen: openDateSheet },
+  {
+    name: 'salons-cancelled',
+    query: FAMILY_QUERY,
+    prepareScreen: searchCancelledSalon,
+  },
+  {
+    name: 'salons-date-sheet',
+    query: FAMILY_QUERY,
+    prepareScreen: openDateSheet,
+  },
   {
     name: 'salons-on-date',
-    query,
+    query: FAMILY_QUERY,
     async prepareScreen(context) {
       await openDateSheet(context);
       await pickCalendarDate(context, addDays(context.today, 4));
@@ -59,17 +66,21 @@ export const SALON_SCENES: Scene[] = [
   },
   {
     name: 'salons-no-match',
-    query,
+    query: FAMILY_QUERY,
     async prepareScreen(context) {
       await openSalons(context);
       await context.page.getByRole('searchbox').fill('zeppelin');
     },
   },
-  { name: 'salons-detail', query, prepareScreen: openDailySalon },
-  { name: 'salons-detail-cancelled', query, prepareScreen: openCancelledSalon },
+  { name: 'salons-detail', query: FAMILY_QUERY, prepareScreen: openDailySalon },
+  {
+    name: 'salons-detail-cancelled',
+    query: FAMILY_QUERY,
+    prepareScreen: openCancelledSalon,
+  },
   {
     name: 'salons-detail-schedule',
-    query,
+    query: FAMILY_QUERY,
     async prepareScreen(context) {
       await openCancelledSalon(context);
       await context.pressControl('button', context.t('salons.addNextSession'));
@@ -82,7 +93,7 @@ export const SALON_SCENES: Scene[] = [
   },
   {
     name: 'salons-detail-no-longer-listed',
-    query,
+    query: FAMILY_QUERY,
     async prepareScreen(context) {
       await context.page.route('**/feed/salons', route =>
         route.fulfill({ json: { items: [] } }),

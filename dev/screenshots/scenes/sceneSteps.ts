@@ -3,6 +3,9 @@ import type { Scene, SceneContext } from '../scene';
 
 export type Step = (context: SceneContext) => Promise<unknown>;
 
+export const FAMILY_QUERY: PreviewQuery = { scenario: 'family' };
+export const PREGNANCY_QUERY: PreviewQuery = { scenario: 'pregnancy' };
+
 export function buildScene(
   name: string,
   query: PreviewQuery,
@@ -28,3 +31,6 @@ export function pressButton(
 export function scrollBy(distance: number): Step {
   return ({ scrollContent }) => scrollContent(distance);
 }
+
+export const pressSave = pressButton(t => t('common.save'));
+export const skipFirstLaunch = pressButton(t => t('launch.skip'));

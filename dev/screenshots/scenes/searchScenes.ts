@@ -1,7 +1,6 @@
 import type { Scene, SceneContext } from '../scene';
 import { openCitySection } from './cityActions';
-
-const query = { scenario: 'family' } as const;
+import { FAMILY_QUERY, PREGNANCY_QUERY } from './sceneSteps';
 
 function openSearch({ pressControl, t }: SceneContext): Promise<void> {
   return pressControl('button', t('search.label'));
@@ -20,43 +19,43 @@ function openSaved(context: SceneContext): Promise<void> {
 }
 
 export const SEARCH_SCENES: Scene[] = [
-  { name: 'search-start', query, prepareScreen: openSearch },
+  { name: 'search-start', query: FAMILY_QUERY, prepareScreen: openSearch },
   {
     name: 'search-results',
-    query,
+    query: FAMILY_QUERY,
     prepareScreen: context =>
       searchKeyword(context, context.t('search.suggestions.advice')),
   },
   {
     name: 'search-vaccine',
-    query,
+    query: FAMILY_QUERY,
     prepareScreen: context => searchKeyword(context, 'bcg'),
   },
   {
     name: 'search-no-match',
-    query,
+    query: FAMILY_QUERY,
     prepareScreen: context => searchKeyword(context, 'zeppelin'),
   },
   {
     name: 'search-offline-no-cache',
-    query: { ...query, network: 'offline' },
+    query: { ...FAMILY_QUERY, network: 'offline' },
     prepareScreen: openSearch,
   },
-  { name: 'saved-list', query, prepareScreen: openSaved },
+  { name: 'saved-list', query: FAMILY_QUERY, prepareScreen: openSaved },
   {
     name: 'saved-no-longer-listed',
-    query,
+    query: FAMILY_QUERY,
     feed: { systems: 'empty', events: 'empty' },
     prepareScreen: openSaved,
   },
   {
     name: 'saved-offline-no-cache',
-    query: { ...query, network: 'offline' },
+    query: { ...FAMILY_QUERY, network: 'offline' },
     prepareScreen: openSaved,
   },
   {
     name: 'saved-empty',
-    query: { scenario: 'pregnancy' },
+    query: PREGNANCY_QUERY,
     prepareScreen: openSaved,
   },
 ];

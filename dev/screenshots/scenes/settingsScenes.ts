@@ -10,9 +10,14 @@ import {
   pickZip,
 } from './backupSceneSteps';
 import { fillField, openNewChildDiary } from './diarySceneSteps';
-import { buildScene, pressButton, scrollBy, type Step } from './sceneSteps';
-
-const FAMILY = { scenario: 'family' } as const;
+import {
+  buildScene,
+  FAMILY_QUERY,
+  pressButton,
+  scrollBy,
+  skipFirstLaunch,
+  type Step,
+} from './sceneSteps';
 
 const blockDownloads: Step = ({ page }) =>
   page.evaluate('void (HTMLAnchorElement.prototype.click = undefined)');
@@ -41,46 +46,43 @@ const EXPORT_STEPS = [openSettings, openExport, pressExport];
 const DELETION_STEPS = [openSettings, pressDeleteAll, pressDeleteAll];
 
 export const SETTINGS_SCENES: Scene[] = [
-  buildScene('settings-family', FAMILY, [openSettings]),
-  buildScene('settings-no-profile', {}, [
-    pressButton(t => t('launch.skip')),
-    openSettings,
-  ]),
-  buildScene('settings-language', FAMILY, [
+  buildScene('settings-family', FAMILY_QUERY, [openSettings]),
+  buildScene('settings-no-profile', {}, [skipFirstLaunch, openSettings]),
+  buildScene('settings-language', FAMILY_QUERY, [
     openSettings,
     pressButton(t => t('settings.language')),
   ]),
-  buildScene('settings-about', FAMILY, [openSettings, openAbout]),
-  buildScene('settings-about-privacy', FAMILY, [
+  buildScene('settings-about', FAMILY_QUERY, [openSettings, openAbout]),
+  buildScene('settings-about-privacy', FAMILY_QUERY, [
     openSettings,
     openAbout,
     scrollBy(700),
   ]),
-  buildScene('settings-about-credits', FAMILY, [
+  buildScene('settings-about-credits', FAMILY_QUERY, [
     openSettings,
     openAbout,
     scrollBy(9000),
   ]),
-  buildScene('settings-licenses', FAMILY, [
+  buildScene('settings-licenses', FAMILY_QUERY, [
     openSettings,
     openAbout,
     openLicenses,
   ]),
-  buildScene('settings-license-text', FAMILY, [
+  buildScene('settings-license-text', FAMILY_QUERY, [
     openSettings,
     openAbout,
     openLicenses,
     pressButton(() => 'Fluent Emoji'),
   ]),
   buildScene('settings-backup-note', {}, [addFirstEntry]),
-  buildScene('settings-export', FAMILY, [openSettings, openExport]),
+  buildScene('settings-export', FAMILY_QUERY, [openSettings, openExport]),
   buildScene('settings-export-empty', {}, [
-    pressButton(t => t('launch.skip')),
+    skipFirstLaunch,
     openSettings,
     openExport,
   ]),
-  buildScene('settings-export-done', FAMILY, EXPORT_STEPS),
-  buildScene('settings-export-failed', FAMILY, [
+  buildScene('settings-export-done', FAMILY_QUERY, EXPORT_STEPS),
+  buildScene('settings-export-failed', FAMILY_QUERY, [
     openSettings,
     openExport,
     blockDownloads,
@@ -88,22 +90,22 @@ export const SETTINGS_SCENES: Scene[] = [
   ]),
   buildScene(
     'settings-export-busy',
-    { ...FAMILY, fail: 'stalledArchiver' },
+    { ...FAMILY_QUERY, fail: 'stalledArchiver' },
     EXPORT_STEPS,
   ),
   buildScene(
     'settings-export-cancelled',
-    { ...FAMILY, fail: 'cancelledShare' },
+    { ...FAMILY_QUERY, fail: 'cancelledShare' },
     EXPORT_STEPS,
   ),
   buildScene(
     'settings-export-defects',
-    { ...FAMILY, fail: 'damagedRecords' },
+    { ...FAMILY_QUERY, fail: 'damagedRecords' },
     EXPORT_STEPS,
   ),
   buildScene(
     'settings-home-unreadable',
-    { ...FAMILY, fail: 'damagedRecords' },
+    { ...FAMILY_QUERY, fail: 'damagedRecords' },
     [],
   ),
   buildScene('settings-restore', {}, [openRestore]),
@@ -118,12 +120,12 @@ export const SETTINGS_SCENES: Scene[] = [
     chooseFamilyBackup,
     pressRestore,
   ]),
-  buildScene('settings-restore-nothing-new', FAMILY, [
+  buildScene('settings-restore-nothing-new', FAMILY_QUERY, [
     openSettings,
     openRestore,
     chooseFamilyBackup,
   ]),
-  buildScene('settings-restore-conflicts', FAMILY, [
+  buildScene('settings-restore-conflicts', FAMILY_QUERY, [
     openSettings,
     openRestore,
     chooseZip(buildConflictingBackup),
@@ -167,17 +169,18 @@ export const SETTINGS_SCENES: Scene[] = [
   ]),
   buildScene(
     'settings-restore-lost-photos',
-    { ...FAMILY, fail: 'damagedRecords' },
+    { ...FAMILY_QUERY, fail: 'damagedRecords' },
     [openSettings, openRestore, chooseFamilyBackup],
   ),
-  buildScene('settings-delete', FAMILY, [openSettings, pressDeleteAll]),
-  buildScene('settings-delete-confirmation', FAMILY, DELETION_STEPS),
-  buildScene('settings-delete-done', FAMILY, [
+  buildScene('settings-delete', FAMILY_QUERY, [openSettings, pressDeleteAll]),
+  buildScene('settings-delete-confirmation', FAMILY_QUERY, DELETION_STEPS),
+  buildScene('settings-delete-done', FAMILY_QUERY, [
     ...DELETION_STEPS,
     confirmDeletion,
   ]),
-  buildScene('settings-delete-failed', { ...FAMILY, fail: 'recordWrites' }, [
-    ...DELETION_STEPS,
-    confirmDeletion,
-  ]),
+  buildScene(
+    'settings-delete-failed',
+    { ...FAMILY_QUERY, fail: 'recordWrites' },
+    [...DELETION_STEPS, confirmDeletion],
+  ),
 ];

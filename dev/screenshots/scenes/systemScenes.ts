@@ -1,7 +1,6 @@
 import type { Scene, SceneContext } from '../scene';
 import { buildListStateScenes } from './listStateScenes';
-
-const query = { scenario: 'family' } as const;
+import { FAMILY_QUERY } from './sceneSteps';
 
 function openSystems({ pressControl, t }: SceneContext): Promise<void> {
   return pressControl('tab', t('common.tabs.City'));
@@ -20,7 +19,7 @@ export const SYSTEM_SCENES: Scene[] = [
   ),
   {
     name: 'systems-filter-sheet',
-    query,
+    query: FAMILY_QUERY,
     async prepareScreen(context) {
       await openSystems(context);
       await context.pressControl('button', context.t('systems.purpose'));
@@ -32,16 +31,20 @@ export const SYSTEM_SCENES: Scene[] = [
   },
   {
     name: 'systems-no-match',
-    query,
+    query: FAMILY_QUERY,
     async prepareScreen(context) {
       await openSystems(context);
       await context.page.getByRole('searchbox').fill('zeppelin');
     },
   },
-  { name: 'systems-detail', query, prepareScreen: openChildAllowance },
+  {
+    name: 'systems-detail',
+    query: FAMILY_QUERY,
+    prepareScreen: openChildAllowance,
+  },
   {
     name: 'systems-detail-scrolled',
-    query,
+    query: FAMILY_QUERY,
     async prepareScreen(context) {
       await openChildAllowance(context);
       await context.scrollContent(2000);

@@ -1,16 +1,15 @@
 import type { Scene, SceneContext } from '../scene';
-
-const query = { scenario: 'family' } as const;
+import { FAMILY_QUERY } from './sceneSteps';
 
 function scrollToEnd({ scrollContent }: SceneContext): Promise<void> {
   return scrollContent(10_000);
 }
 
 export const TODAY_SCENES: Scene[] = [
-  { name: 'today-rows', query, prepareScreen: scrollToEnd },
+  { name: 'today-rows', query: FAMILY_QUERY, prepareScreen: scrollToEnd },
   ...(['loading', 'empty'] as const).map(state => ({
     name: `today-${state}`,
-    query,
+    query: FAMILY_QUERY,
     feed: { events: state, salons: state },
     prepareScreen: scrollToEnd,
   })),

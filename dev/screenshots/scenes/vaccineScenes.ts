@@ -1,12 +1,16 @@
 import { addDays, addMonths } from '../../../src/domain/calendarDate';
 import type { VaccineSection } from '../../../src/types/navigation';
-import type { PreviewQuery } from '../../preview/previewParameters';
 import type { Scene, SceneContext } from '../scene';
 import { buildListStateScenes } from './listStateScenes';
-import { buildScene, pressButton, scrollBy, type Step } from './sceneSteps';
-
-const FAMILY: PreviewQuery = { scenario: 'family' };
-const PREGNANCY: PreviewQuery = { scenario: 'pregnancy' };
+import {
+  buildScene,
+  FAMILY_QUERY,
+  PREGNANCY_QUERY,
+  pressButton,
+  pressSave,
+  scrollBy,
+  type Step,
+} from './sceneSteps';
 
 const FIVE_IN_ONE = /^(5-in-1|五種混合)/;
 const ROTAVIRUS = /^(Rotavirus|ロタウイルス)/;
@@ -32,7 +36,6 @@ const openDetail = pressButton(() => FIVE_IN_ONE);
 const openHistory = pressButton(t => t('vaccines.history.title'));
 const openVisit = pressButton(t => t('vaccines.visit.title'));
 const pressRecordDate = pressButton(t => t('vaccines.recordDate'));
-const pressSave = pressButton(t => t('common.save'));
 
 /** The child has no records. */
 function addChild(ageMonths: number): Step {
@@ -69,19 +72,28 @@ async function showComingUp({
 export const VACCINE_SCENES: Scene[] = [
   ...buildListStateScenes('vaccines', 'vaccines', openRoutine),
   ...buildListStateScenes('vaccines-checkups', 'checkups', openCheckups),
-  buildScene('vaccines-list-scrolled', FAMILY, [openRoutine, scrollBy(2000)]),
-  buildScene('vaccines-voluntary', FAMILY, [openVoluntary, scrollBy(2000)]),
-  buildScene('vaccines-alternatives', FAMILY, [addChild(3)]),
-  buildScene('vaccines-overdue', FAMILY, [addToddler]),
-  buildScene('vaccines-period-ended', FAMILY, [addToddler, scrollBy(2000)]),
-  buildScene('vaccines-live-interval', FAMILY, [
+  buildScene('vaccines-list-scrolled', FAMILY_QUERY, [
+    openRoutine,
+    scrollBy(2000),
+  ]),
+  buildScene('vaccines-voluntary', FAMILY_QUERY, [
+    openVoluntary,
+    scrollBy(2000),
+  ]),
+  buildScene('vaccines-alternatives', FAMILY_QUERY, [addChild(3)]),
+  buildScene('vaccines-overdue', FAMILY_QUERY, [addToddler]),
+  buildScene('vaccines-period-ended', FAMILY_QUERY, [
+    addToddler,
+    scrollBy(2000),
+  ]),
+  buildScene('vaccines-live-interval', FAMILY_QUERY, [
     addToddler,
     pressButton(t => `${t('vaccines.recordDate')}: BCG`),
     pressSave,
     pressButton(() => /^(Chickenpox|水痘)/),
     scrollBy(200),
   ]),
-  buildScene('vaccines-earlier-dose-unrecorded', FAMILY, [
+  buildScene('vaccines-earlier-dose-unrecorded', FAMILY_QUERY, [
     addToddler,
     openVisit,
     selectThirdDoses,
@@ -89,68 +101,68 @@ export const VACCINE_SCENES: Scene[] = [
     openDetail,
     scrollBy(400),
   ]),
-  buildScene('vaccines-no-child', PREGNANCY, [openRoutine]),
-  buildScene('vaccines-no-child-checkups', PREGNANCY, [openCheckups]),
-  buildScene('vaccines-no-child-detail', PREGNANCY, [
+  buildScene('vaccines-no-child', PREGNANCY_QUERY, [openRoutine]),
+  buildScene('vaccines-no-child-checkups', PREGNANCY_QUERY, [openCheckups]),
+  buildScene('vaccines-no-child-detail', PREGNANCY_QUERY, [
     openRoutine,
     pressButton(() => ROTAVIRUS),
   ]),
-  buildScene('vaccines-detail', FAMILY, [openRoutine, openDetail]),
-  buildScene('vaccines-detail-scrolled', FAMILY, [
+  buildScene('vaccines-detail', FAMILY_QUERY, [openRoutine, openDetail]),
+  buildScene('vaccines-detail-scrolled', FAMILY_QUERY, [
     openRoutine,
     openDetail,
     scrollBy(2000),
   ]),
-  buildScene('vaccines-detail-not-needed', FAMILY, [
+  buildScene('vaccines-detail-not-needed', FAMILY_QUERY, [
     openRoutine,
     openDetail,
     pressButton(t => t('vaccines.detail.markNotNeeded')),
   ]),
-  buildScene('vaccines-editor', FAMILY, [openRoutine, pressRecordDate]),
-  buildScene('vaccines-editor-too-early', FAMILY, [
+  buildScene('vaccines-editor', FAMILY_QUERY, [openRoutine, pressRecordDate]),
+  buildScene('vaccines-editor-too-early', FAMILY_QUERY, [
     openRoutine,
     pressRecordDate,
     pickDateFromToday(-28),
     pressSave,
   ]),
-  buildScene('vaccines-editor-delete', FAMILY, [
+  buildScene('vaccines-editor-delete', FAMILY_QUERY, [
     openRoutine,
     openHistory,
     pressButton(() => ROTAVIRUS),
     pressButton(t => t('vaccines.editor.remove.action')),
   ]),
-  buildScene('vaccines-editor-other-invalid', FAMILY, [
+  buildScene('vaccines-editor-other-invalid', FAMILY_QUERY, [
     openVoluntary,
     pressButton(t => t('vaccines.other.add')),
     pressSave,
   ]),
-  buildScene('vaccines-visit', FAMILY, [
+  buildScene('vaccines-visit', FAMILY_QUERY, [
     openRoutine,
     openVisit,
     selectThirdDoses,
   ]),
-  buildScene('vaccines-visit-invalid', FAMILY, [
+  buildScene('vaccines-visit-invalid', FAMILY_QUERY, [
     openRoutine,
     openVisit,
     pressSave,
   ]),
-  buildScene('vaccines-visit-past', FAMILY, [
+  buildScene('vaccines-visit-past', FAMILY_QUERY, [
     addToddler,
     pressButton(t => t('vaccines.handbook.title')),
   ]),
-  buildScene('vaccines-history', FAMILY, [openRoutine, openHistory]),
-  buildScene('vaccines-history-empty', FAMILY, [addToddler, openHistory]),
-  buildScene('vaccines-checkup-editor', FAMILY, [
+  buildScene('vaccines-history', FAMILY_QUERY, [openRoutine, openHistory]),
+  buildScene('vaccines-history-empty', FAMILY_QUERY, [addToddler, openHistory]),
+  buildScene('vaccines-checkup-editor', FAMILY_QUERY, [
     openCheckups,
     pressRecordDate,
   ]),
-  buildScene('vaccines-checkup-offer', FAMILY, [
+  buildScene('vaccines-checkup-offer', FAMILY_QUERY, [
     openCheckups,
     pressRecordDate,
     pressSave,
   ]),
-  buildScene('vaccines-coming-up', FAMILY, [showComingUp]),
-  buildScene('vaccines-coming-up-older-doses', FAMILY, [
+  buildScene('vaccines-coming-up', FAMILY_QUERY, [showComingUp]),
+  buildScene('vaccines-coming-up-older-doses', FAMILY_QUERY, [
     addToddler,
     showComingUp,
   ]),
