@@ -38,6 +38,7 @@ export function CardList<Item>({
   return (
     <FlashList
       ref={listRef}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
       maintainVisibleContentPosition={{ disabled: true }}

@@ -62,6 +62,7 @@ export function DetailScreen({
       </View>
       <Animated.ScrollView
         refreshControl={useRefreshControl(feedStatus)}
+        tabIndex={0}
         scrollEventThrottle={16}
         onScroll={Animated.event(
           [{ nativeEvent: { contentOffset: { y: scrollY } } }],

@@ -28,6 +28,8 @@ export function ScrollContent({
   return (
     <ScrollView
       ref={ref}
+      // A keyboard can then scroll content that has no control.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={useRefreshControl(feedStatus)}
       contentContainerStyle={[styles.content, contentStyle]}
