@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { LIGHT_PASTELS } from '../theme/colors';
 import type { IllustrationName } from '../theme/illustrations';
 import { useTheme } from '../theme/theme';
 import { Gradient } from './Gradient';
@@ -16,12 +17,13 @@ export function MascotScene({
   size,
   illustration,
 }: MascotSceneProps): ReactElement {
-  const { pastels } = useTheme();
+  // The backdrop stays light in the dark theme, or the dark tail would vanish.
+  const opacity = useTheme().colorScheme === 'dark' ? 0.62 : 1;
   return (
     <View style={{ width: size, height: size }}>
       <Gradient
-        colors={[pastels.pink, pastels.sky]}
-        style={[StyleSheet.absoluteFill, { borderRadius: size / 2 }]}
+        colors={[LIGHT_PASTELS.pink, LIGHT_PASTELS.sky]}
+        style={[StyleSheet.absoluteFill, { borderRadius: size / 2, opacity }]}
       />
       <Illustration name="mascot" size={size * 0.78} style={styles.mascot} />
       <Illustration

@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { PressableCard } from '../../components/Card';
@@ -11,6 +11,8 @@ import type { IllustrationName } from '../../theme/illustrations';
 import { SPACING } from '../../theme/metrics';
 import type { TabParamList } from '../../types/navigation';
 
+const MAX_FONT_SCALE_FOR_THREE_COLUMNS = 1.15;
+
 interface TileProps {
   label: string;
   illustration: IllustrationName;
@@ -19,8 +21,10 @@ interface TileProps {
 
 function Tile({ label, illustration, target }: TileProps): ReactElement {
   const navigation = useAppNavigation();
+  const hasLargeText =
+    useWindowDimensions().fontScale > MAX_FONT_SCALE_FOR_THREE_COLUMNS;
   return (
-    <View style={styles.cell}>
+    <View style={[styles.cell, hasLargeText && styles.wideCell]}>
       <PressableCard
         onPress={() => navigation.navigate('Tabs', target)}
         style={styles.tile}
@@ -72,7 +76,7 @@ export function AreaTiles(): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -5 },
-  // Three columns, or fewer when large text needs the width.
-  cell: { flexGrow: 1, minWidth: '33.3%', padding: 5 },
+  cell: { width: '33.3%', padding: 5 },
+  wideCell: { width: '50%' },
   tile: { alignItems: 'center', gap: 2, padding: SPACING.sm, paddingTop: 10 },
 });

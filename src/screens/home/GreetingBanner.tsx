@@ -59,7 +59,7 @@ export function GreetingBanner({
       {hasMascot && (
         <Illustration
           name="mascot"
-          size={isCompact ? 88 : 108}
+          size={isCompact ? 88 : 98}
           style={styles.mascot}
         />
       )}
