@@ -16,7 +16,7 @@ export function HomeHeader(): ReactElement {
   const { t } = useTranslation();
   const { formatDate, joinParts } = useFormatters();
   const navigation = useAppNavigation();
-  const { formatWards } = useWards();
+  const { formatWards, wardOptions } = useWards();
   const today = useAppSelector(selectToday);
   const dayPeriod = useAppSelector(state => getDayPeriod(selectNow(state)));
   const { wards } = useAppSelector(selectFamily);
@@ -24,7 +24,9 @@ export function HomeHeader(): ReactElement {
     <TabHeader
       overline={joinParts([
         formatDate(today, 'long'),
-        wards.length > 0 ? formatWards(wards) : undefined,
+        wards.length > 0 && wardOptions.length > 0
+          ? formatWards(wards)
+          : undefined,
       ])}
       title={t(`home.greetings.${dayPeriod}`)}
     >
