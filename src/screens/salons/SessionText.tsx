@@ -14,12 +14,17 @@ export function SessionText({
   ...textProps
 }: SessionTextProps): ReactElement {
   return session.status === 'cancelled' ? (
-    <AppText {...textProps} color="textSecondary" style={styles.cancelled} />
+    <AppText
+      {...textProps}
+      color="textSecondary"
+      style={[styles.text, styles.cancelled]}
+    />
   ) : (
     <AppText {...textProps} />
   );
 }
 
 const styles = StyleSheet.create({
+  text: { flexShrink: 1 },
   cancelled: { textDecorationLine: 'line-through' },
 });

@@ -73,8 +73,7 @@ export const common = {
     neverSynced: 'オフラインです。市の情報をまだ取得できていません。',
     offline: {
       title: 'オフラインです',
-      message:
-        '一度インターネットにつなぐと、その後はオフラインでも見られます。',
+      message: '一度通信すると、その後はオフラインでも見られます。',
     },
     error: {
       title: '読み込めませんでした',

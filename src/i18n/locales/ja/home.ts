@@ -5,7 +5,7 @@ export const home = {
     evening: 'こんばんは',
   },
   hello: '{{name}}',
-  daysToGo_other: '予定日まで{{count}}日',
+  daysToGo_other: 'あと{{count}}日',
   dueToday: '今日が予定日です',
   birthday: 'お誕生日おめでとう',
   welcome: { title: 'エナガへようこそ', message: 'お子さんや妊娠を登録' },
