@@ -20,7 +20,7 @@ export function SessionText({
       style={[styles.text, styles.cancelled]}
     />
   ) : (
-    <AppText {...textProps} />
+    <AppText {...textProps} style={styles.text} />
   );
 }
 
