@@ -20,6 +20,8 @@ module.exports = {
   roots: ['<rootDir>/__tests__', '<rootDir>/src', '<rootDir>/dev'],
   testMatch: ['**/*.test.{ts,tsx}'],
   testTimeout: 60_000,
+  // A worker's heap grows with each whole-app file, until it is slow to exit.
+  workerIdleMemoryLimit: '512MB',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
   transform: { '\\.mjs$': 'babel-jest' },
